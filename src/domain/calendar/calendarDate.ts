@@ -1,0 +1,94 @@
+/** A date without a time zone, formatted as `YYYY-MM-DD`. */
+export type CalendarDate = string;
+
+interface DateParts {
+  year: number;
+  /** 1 to 12. */
+  month: number;
+  day: number;
+}
+
+export const MIN_YEAR = 1900;
+const MAX_YEAR = 2999;
+export const DAYS_PER_WEEK = 7;
+
+const MS_PER_UTC_DAY = 86_400_000;
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+export function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function buildDate(
+  year: number,
+  month: number,
+  day: number,
+): CalendarDate {
+  return `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+}
+
+export function parseDate(date: CalendarDate): DateParts {
+  return {
+    year: getYear(date),
+    month: Number(date.slice(5, 7)),
+    day: Number(date.slice(8, 10)),
+  };
+}
+
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Returns `YYYY-MM`. */
+export function getYearMonth(date: CalendarDate): string {
+  return date.slice(0, 7);
+}
+
+/** Returns `MM-DD`. */
+export function getMonthDay(date: CalendarDate): string {
+  return date.slice(5, 10);
+}
+
+/** UTC has no daylight saving, so every day between two results has the same length. */
+function toUtcMidnight(date: CalendarDate, dayOffset = 0): Date {
+  const { year, month, day } = parseDate(date);
+  return new Date(Date.UTC(year, month - 1, day + dayOffset));
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  const result = toUtcMidnight(date, dayCount);
+  return buildDate(
+    result.getUTCFullYear(),
+    result.getUTCMonth() + 1,
+    result.getUTCDate(),
+  );
+}
+
+/** Returns a negative count when endDate is before startDate. */
+export function countDaysBetween(
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): number {
+  const differenceMs =
+    toUtcMidnight(endDate).getTime() - toUtcMidnight(startDate).getTime();
+  return differenceMs / MS_PER_UTC_DAY;
+}
+
+/** Returns 0 for Monday through 6 for Sunday. */
+export function getWeekdayIndex(date: CalendarDate): number {
+  return (toUtcMidnight(date).getUTCDay() + 6) % DAYS_PER_WEEK;
+}
+
+export function isLeapYear(year: number): boolean {
+  return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+}
+
+/** Returns true when text is an existing date from MIN_YEAR to MAX_YEAR. */
+export function isValidDate(text: string): boolean {
+  if (!DATE_PATTERN.test(text)) {
+    return false;
+  }
+  const year = getYear(text);
+  // addDays rolls a nonexistent day, such as 30 February, into the next month.
+  return year >= MIN_YEAR && year <= MAX_YEAR && addDays(text, 0) === text;
+}
