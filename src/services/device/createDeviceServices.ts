@@ -1,0 +1,13 @@
+import { initializeDatabase } from '../../db/initializeDatabase';
+import type { Services } from '../services';
+import { deviceClock } from './deviceClock';
+import { getRegionalSettings } from './getRegionalSettings';
+import { openSqliteConnection } from './openSqliteConnection';
+
+export function createDeviceServices(): Services {
+  return {
+    openDatabase: async () => initializeDatabase(await openSqliteConnection()),
+    clock: deviceClock,
+    getRegionalSettings,
+  };
+}

@@ -1,0 +1,15 @@
+import type { Database } from '../db/database';
+import type { Clock } from './clock';
+
+export interface RegionalSettings {
+  uses24HourClock: boolean;
+  decimalSeparator: string;
+  currencySymbol: string;
+}
+
+/** Everything that differs between the phone, the preview and the tests. */
+export interface Services {
+  openDatabase: () => Promise<Database>;
+  clock: Clock;
+  getRegionalSettings: () => RegionalSettings;
+}

@@ -1,0 +1,57 @@
+import {
+  deleteEntry,
+  upsertEntries,
+} from '../../db/repositories/entryRepository';
+import {
+  deleteSingleton,
+  findSingleton,
+  upsertSingleton,
+} from '../../db/repositories/singletonRepository';
+import type { Entry } from '../../domain/diary/entry';
+import type { EntryDraft } from '../../domain/diary/entryDraft';
+import type { SliceContext } from '../storeTypes';
+
+export interface EntrySlice {
+  /** Upserts entry by id, and deletes the stored draft if it has the same id. */
+  saveEntry: (entry: Entry) => Promise<void>;
+  deleteEntry: (entryId: string) => Promise<void>;
+  saveEntryDraft: (draft: EntryDraft) => Promise<void>;
+  deleteEntryDraft: () => Promise<void>;
+}
+
+export function createEntrySlice({
+  database,
+  getState,
+  setState,
+}: SliceContext): EntrySlice {
+  return {
+    async saveEntry(entry) {
+      const entryDraft = await database.runTransaction(async (transaction) => {
+        await upsertEntries(transaction, [entry]);
+        const storedDraft = await findSingleton(transaction, 'entryDraft');
+        if (storedDraft?.id !== entry.id) {
+          return storedDraft;
+        }
+        await deleteSingleton(transaction, 'entryDraft');
+        return null;
+      });
+      setState({ entryDraft });
+      getState().invalidateQueries('entries');
+    },
+
+    async deleteEntry(entryId) {
+      await deleteEntry(database, entryId);
+      getState().invalidateQueries('entries');
+    },
+
+    async saveEntryDraft(entryDraft) {
+      await upsertSingleton(database, 'entryDraft', entryDraft);
+      setState({ entryDraft });
+    },
+
+    async deleteEntryDraft() {
+      await deleteSingleton(database, 'entryDraft');
+      setState({ entryDraft: null });
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import type { StoreApi } from 'zustand';
+
+import type { Database } from '../db/database';
+import type { Services } from '../services/services';
+import type { DeviceSlice } from './slices/deviceSlice';
+import type { EntrySlice } from './slices/entrySlice';
+import type { QuerySlice } from './slices/querySlice';
+import type { UserSettingsSlice } from './slices/userSettingsSlice';
+import type { SnackbarSlice } from './slices/snackbarSlice';
+import type { PersistedState } from './loadPersistedState';
+
+export interface Dependencies extends Omit<Services, 'openDatabase'> {
+  database: Database;
+}
+
+export type StoreState = PersistedState &
+  DeviceSlice &
+  EntrySlice &
+  QuerySlice &
+  UserSettingsSlice &
+  SnackbarSlice;
+
+export type AppStore = StoreApi<StoreState>;
+
+/** The argument of every slice factory. */
+export type SliceContext = Dependencies &
+  Pick<AppStore, 'getState' | 'setState'>;
