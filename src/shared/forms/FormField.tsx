@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { SPACING } from '../../theme';
+import { AppText } from '../text/AppText';
+
+interface FormFieldProps {
+  label: string;
+  errorMessage?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Puts a label above children and errorMessage below them. */
+export function FormField({
+  label,
+  errorMessage,
+  style,
+  children,
+}: FormFieldProps): ReactNode {
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="label" color="onSurfaceVariant">
+        {label}
+      </AppText>
+      {children}
+      {errorMessage !== undefined && (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="error"
+        >
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACING.sm } });

@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+export interface AsyncResult<Data> {
+  /** Undefined until the first load. Keeps its value while a later load is pending. */
+  data: Data | undefined;
+  error: unknown;
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+/** Calls load on mount and whenever cacheKey changes, and ignores superseded results. */
+export function useAsyncResult<Data>(
+  cacheKey: string,
+  load: () => Promise<Data>,
+): AsyncResult<Data> {
+  const [state, setState] = useState<{
+    data?: Data;
+    error?: unknown;
+    hasFailed: boolean;
+  }>({ hasFailed: false });
+  const [attemptCount, setAttemptCount] = useState(0);
+  const loadLatest = useEffectEvent(load);
+
+  useEffect(() => {
+    let isCurrent = true;
+    loadLatest().then(
+      (data) => isCurrent && setState({ data, hasFailed: false }),
+      (error: unknown) => isCurrent && setState({ error, hasFailed: true }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [cacheKey, attemptCount]);
+
+  return {
+    data: state.data,
+    error: state.error,
+    hasFailed: state.hasFailed,
+    retry: () => setAttemptCount((count) => count + 1),
+  };
+}

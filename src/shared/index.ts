@@ -1,0 +1,65 @@
+export { BandArt } from './art/BandArt';
+export { AppButton } from './controls/AppButton';
+export { AppChip } from './controls/AppChip';
+export { AppFab } from './controls/AppFab';
+export { AppIconButton } from './controls/AppIconButton';
+export { AppPressable } from './controls/AppPressable';
+export { ChipGroup, ChipScroller } from './controls/ChipGroup';
+export { EntryArt } from './entries/EntryArt';
+export { EntryCard } from './entries/EntryCard';
+export { getEmotionAccent, getEmotionColor } from './entries/entryColors';
+export { EntryRowList, type EntryListRow } from './entries/EntryRowList';
+export { EmptyState } from './feedback/EmptyState';
+export { ErrorBanner } from './feedback/ErrorBanner';
+export { FailureState } from './feedback/FailureState';
+export { triggerHaptic } from './feedback/haptics';
+export { QueryBoundary } from './feedback/QueryBoundary';
+export { SnackbarHost } from './feedback/SnackbarHost';
+export { AppTextInput } from './forms/AppTextInput';
+export { DatePicker } from './forms/DatePicker';
+export { EditorScreen } from './forms/EditorScreen';
+export { FormField } from './forms/FormField';
+export { FormRow } from './forms/FormRow';
+export { QuoteField } from './forms/QuoteField';
+export { SearchField } from './forms/SearchField';
+export { TimePicker } from './forms/TimePicker';
+export { TitleField } from './forms/TitleField';
+export { useAsyncAction } from './hooks/useAsyncAction';
+export { useAsyncResult } from './hooks/useAsyncResult';
+export { useDeviceStateSync } from './hooks/useDeviceStateSync';
+export { useDisclosure } from './hooks/useDisclosure';
+export { useForegroundEffect } from './hooks/useForegroundEffect';
+export { usePagedQuery } from './hooks/usePagedQuery';
+export { useQuery } from './hooks/useQuery';
+export { AppIcon } from './icons/AppIcon';
+export { ColorDot } from './icons/ColorDot';
+export { IconTile } from './icons/IconTile';
+export { IllustrationFrame } from './illustrations/IllustrationFrame';
+export { Jar } from './illustrations/Jar';
+export { LemonSlice } from './illustrations/LemonSlice';
+export { NoResultsIllustration } from './illustrations/NoResultsIllustration';
+export { ScentLines } from './illustrations/ScentLines';
+export { Sprig } from './illustrations/Sprig';
+export { Card } from './layout/Card';
+export { HeroPanel } from './layout/HeroPanel';
+export { ListRow } from './layout/ListRow';
+export { RowGroup } from './layout/RowGroup';
+export { Screen } from './layout/Screen';
+export { SectionHeader } from './layout/SectionHeader';
+export { StackHeader } from './layout/StackHeader';
+export { TabHeader } from './layout/TabHeader';
+export { useBottomPadding } from './layout/useBottomPadding';
+export { useHasSideRail } from './layout/useHasSideRail';
+export { FamilyIconTile } from './lexicon/FamilyIconTile';
+export { NoteChip } from './lexicon/NoteChip';
+export { NoteList } from './lexicon/NoteList';
+export { NotesField } from './lexicon/NotesField';
+export {
+  useAppNavigation,
+  type ScreenProps,
+  type StackParamList,
+  type TabParamList,
+} from './navigation/routes';
+export { ConfirmationSheet } from './sheets/ConfirmationSheet';
+export { Sheet, type SheetControlProps } from './sheets/Sheet';
+export { AppText } from './text/AppText';

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme';
+import { AppIconButton } from '../controls/AppIconButton';
+import { useAppNavigation } from '../navigation/routes';
+import { AppText } from '../text/AppText';
+
+interface StackHeaderProps {
+  title?: string;
+  /** Shows a Close button instead of Back. */
+  isModal?: boolean;
+  /** Trailing actions. */
+  children?: ReactNode;
+}
+
+export function StackHeader({
+  title,
+  isModal = false,
+  children,
+}: StackHeaderProps): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.header}>
+      <AppIconButton
+        icon={isModal ? 'close' : 'arrow-left'}
+        label={isModal ? 'Close' : 'Back'}
+        onPress={navigation.goBack}
+      />
+      <View style={styles.title}>
+        {title !== undefined && (
+          <AppText role="heading" variant="sectionTitle" numberOfLines={2}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    minHeight: 60,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
+  },
+  title: { flex: 1, paddingHorizontal: 2 },
+});

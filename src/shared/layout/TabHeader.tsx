@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN, SPACING } from '../../theme';
+import { AppText } from '../text/AppText';
+
+interface TabHeaderProps {
+  title: string;
+  subtitle: string;
+  /** Icon buttons. */
+  children?: ReactNode;
+}
+
+export function TabHeader({
+  title,
+  subtitle,
+  children,
+}: TabHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="screenTitle">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {subtitle}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingBottom: SPACING.sm,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 6,
+    paddingTop: SPACING.md,
+  },
+  titles: { flex: 1 },
+});

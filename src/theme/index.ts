@@ -1,0 +1,5 @@
+export * from './accents';
+export * from './colorMath';
+export * from './layout';
+export * from './tint';
+export * from './typography';
