@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import {
+  formatLongDate,
+  formatTime,
+} from '../../../../domain/calendar/dateFormat';
+import {
+  getLocalDate,
+  getLocalTime,
+} from '../../../../domain/calendar/timestamp';
+import type { Entry } from '../../../../domain/diary/entry';
+import {
+  AppIconButton,
+  AppText,
+  ConfirmationSheet,
+  EntryArt,
+  getEmotionColor,
+  HeroPanel,
+  NoteList,
+  Screen,
+  StackHeader,
+  useAppNavigation,
+  useBottomPadding,
+  useDisclosure,
+} from '../../../../shared';
+import { useAppStore } from '../../../../store/StoreContext';
+import { getTintStyle, SCREEN_MARGIN, SPACING } from '../../../../theme';
+import { EntryMetadata } from './EntryMetadata';
+
+export function EntryDetail({ entry }: { entry: Entry }): ReactNode {
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const bottomPadding = useBottomPadding();
+  const uses24HourClock = useAppStore((state) => state.uses24HourClock);
+  const deleteEntry = useAppStore((state) => state.deleteEntry);
+  const deleteSheet = useDisclosure();
+  const { backgroundColor } = getTintStyle(
+    colors,
+    getEmotionColor(entry.emotion),
+    'header',
+  );
+
+  async function handleDelete(): Promise<void> {
+    await deleteEntry(entry.id);
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      headerColor={backgroundColor}
+      header={
+        <StackHeader>
+          <AppIconButton
+            icon="pencil-outline"
+            label="Edit"
+            onPress={() =>
+              navigation.navigate('EntryEdit', { entryId: entry.id })
+            }
+          />
+          <AppIconButton
+            icon="trash-can-outline"
+            label="Delete"
+            onPress={deleteSheet.open}
+          />
+        </StackHeader>
+      }
+    >
+      <ScrollView contentContainerStyle={bottomPadding}>
+        <HeroPanel
+          backgroundColor={backgroundColor}
+          art={<EntryArt entry={entry} height={112} />}
+        >
+          <AppText variant="caption" color="onSurfaceVariant">
+            {formatLongDate(getLocalDate(entry.occurredAt))},{' '}
+            {formatTime(getLocalTime(entry.occurredAt), uses24HourClock)}
+          </AppText>
+          <AppText role="heading" variant="screenTitle" selectable>
+            {entry.subject}
+          </AppText>
+          {entry.anchor !== '' && (
+            <AppText variant="quoteLarge" selectable>
+              {entry.anchor}
+            </AppText>
+          )}
+          <NoteList cardIds={entry.tagIds} style={styles.notes} />
+        </HeroPanel>
+        <View style={styles.sections}>
+          <EntryMetadata entry={entry} />
+        </View>
+      </ScrollView>
+      <ConfirmationSheet
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        title="Delete this smell?"
+        message="It leaves your diary for good, along with any lines you have added to it."
+        confirmLabel="Delete smell"
+        onConfirm={handleDelete}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { marginTop: SPACING.xs },
+  sections: {
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.lg,
+  },
+});

@@ -1,0 +1,105 @@
+import { useRef, useState, type ReactNode } from 'react';
+
+import { formatShortDate } from '../../../../domain/calendar/dateFormat';
+import { getLocalDate } from '../../../../domain/calendar/timestamp';
+import { entrySchema, type Entry } from '../../../../domain/diary/entry';
+import {
+  toEntryInput,
+  type EntryDraft,
+} from '../../../../domain/diary/entryDraft';
+import { validateRecord } from '../../../../domain/validation/validateRecord';
+import {
+  getCurrentDate,
+  getCurrentTimestamp,
+} from '../../../../services/clock';
+import { AppText, EditorScreen, useAppNavigation } from '../../../../shared';
+import { useAppStore, useDependencies } from '../../../../store/StoreContext';
+import { EntryFields } from './EntryFields';
+
+interface EntryEditorProps {
+  title: string;
+  draft: EntryDraft;
+  isDirty: boolean;
+  opensDatePicker?: boolean;
+  hasAutosaveFailed?: boolean;
+  onChange: (draft: EntryDraft) => void;
+  onDiscard?: () => Promise<void>;
+}
+
+export function EntryEditor({
+  title,
+  draft,
+  isDirty,
+  opensDatePicker = false,
+  hasAutosaveFailed = false,
+  onChange,
+  onDiscard,
+}: EntryEditorProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { clock } = useDependencies();
+  const saveEntry = useAppStore((state) => state.saveEntry);
+  const showSnackbar = useAppStore((state) => state.showSnackbar);
+  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const { record, fieldErrors } = validateRecord(
+    entrySchema,
+    toEntryInput(draft),
+  );
+  // Closing the keyboard can commit an autocorrection after Save, which would store the draft again.
+  const isSubmittedRef = useRef(false);
+
+  function handleChange(changes: Partial<EntryDraft>): void {
+    if (!isSubmittedRef.current) {
+      onChange({ ...draft, ...changes });
+    }
+  }
+
+  function handleSave(entry: Entry): Promise<void> {
+    isSubmittedRef.current = true;
+    return saveEntry({ ...entry, updatedAt: getCurrentTimestamp(clock) }).catch(
+      (error: unknown) => {
+        isSubmittedRef.current = false;
+        throw error;
+      },
+    );
+  }
+
+  function handleSaved(entry: Entry): void {
+    const entryDate = getLocalDate(entry.occurredAt);
+    const isDatedToday = entryDate === getCurrentDate(clock);
+    navigation.popTo('Tabs', {
+      screen: 'EntryList',
+      params: { scrollsToTop: isDatedToday },
+    });
+    if (!isDatedToday) {
+      showSnackbar(`Saved to ${formatShortDate(entryDate)}`, {
+        label: 'View',
+        onPress: () =>
+          navigation.navigate('EntryDetail', { entryId: entry.id }),
+      });
+    }
+  }
+
+  return (
+    <EditorScreen
+      title={title}
+      record={record}
+      isDirty={isDirty}
+      onInvalid={() => setAreErrorsVisible(true)}
+      onSave={handleSave}
+      onSaved={handleSaved}
+      onDiscard={onDiscard}
+    >
+      {hasAutosaveFailed && (
+        <AppText role="alert" variant="caption" color="error">
+          This draft is not being kept as you type. The phone may be full.
+        </AppText>
+      )}
+      <EntryFields
+        draft={draft}
+        fieldErrors={areErrorsVisible ? fieldErrors : {}}
+        opensDatePicker={opensDatePicker}
+        onChange={handleChange}
+      />
+    </EditorScreen>
+  );
+}

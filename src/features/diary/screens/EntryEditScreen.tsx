@@ -1,0 +1,30 @@
+import { useState, type ReactNode } from 'react';
+
+import type { Entry } from '../../../domain/diary/entry';
+import type { EntryDraft } from '../../../domain/diary/entryDraft';
+import type { ScreenProps } from '../../../shared';
+import { EntryEditor } from '../components/editor/EntryEditor';
+import { EntryLoader } from '../components/EntryLoader';
+
+function ExistingEntryEditor({ entry }: { entry: Entry }): ReactNode {
+  const [initialDraft] = useState<EntryDraft>({ ...entry, pendingPerson: '' });
+  const [draft, setDraft] = useState(initialDraft);
+  return (
+    <EntryEditor
+      title="Edit smell"
+      draft={draft}
+      isDirty={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
+      onChange={setDraft}
+    />
+  );
+}
+
+export function EntryEditScreen({
+  route,
+}: ScreenProps<'EntryEdit'>): ReactNode {
+  return (
+    <EntryLoader entryId={route.params.entryId}>
+      {(entry) => <ExistingEntryEditor entry={entry} />}
+    </EntryLoader>
+  );
+}

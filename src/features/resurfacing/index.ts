@@ -1,0 +1,1 @@
+export { ResurfacingSection } from './components/summary/ResurfacingSection';

@@ -1,0 +1,34 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { AppIcon } from '../../../shared';
+import type { IconName } from '../../../theme';
+import { DARK_THEME, LIGHT_THEME } from '../../../theme/paperTheme';
+
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, size, color }) => (
+    <AppIcon name={name as IconName} size={size} color={color} />
+  ),
+};
+
+export function ThemeProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      <StatusBar style="auto" />
+      {children}
+    </PaperProvider>
+  );
+}
