@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+
+import { applyBrowserShims } from './preview/applyBrowserShims';
+import { createPreview } from './preview/createPreview';
+import { DesktopFrame } from './preview/DesktopFrame';
+import { PreviewApp } from './preview/PreviewApp';
+
+const desktopMediaQuery = window.matchMedia('(min-width: 900px)');
+desktopMediaQuery.addEventListener('change', () => window.location.reload());
+
+if (desktopMediaQuery.matches) {
+  // DesktopFrame loads this page in a narrow iframe, which takes the other branch.
+  registerRootComponent(DesktopFrame);
+} else {
+  applyBrowserShims();
+  const preview = createPreview();
+  window.preview = preview;
+  registerRootComponent(() => <PreviewApp preview={preview} />);
+}
