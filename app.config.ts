@@ -50,6 +50,18 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     'expo-sqlite',
+    './plugins/withNotificationIcon',
+    [
+      'expo-build-properties',
+      // notifee ships its Android core as a local Maven repository.
+      {
+        android: {
+          extraMavenRepos: [
+            '../../node_modules/@notifee/react-native/android/libs',
+          ],
+        },
+      },
+    ],
     [
       'expo-splash-screen',
       {

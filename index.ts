@@ -7,6 +7,7 @@ import { createDeviceServices } from './src/services/device/createDeviceServices
 
 void preventAutoHideAsync();
 
+// Outside React, because this registers the background notification handler.
 const services = createDeviceServices();
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,5 +1,6 @@
 import type { Database } from '../db/database';
 import type { Clock } from './clock';
+import type { NotificationScheduler } from './notificationScheduler';
 
 export interface RegionalSettings {
   uses24HourClock: boolean;
@@ -11,5 +12,6 @@ export interface RegionalSettings {
 export interface Services {
   openDatabase: () => Promise<Database>;
   clock: Clock;
+  notificationScheduler: NotificationScheduler;
   getRegionalSettings: () => RegionalSettings;
 }

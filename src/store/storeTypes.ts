@@ -4,6 +4,7 @@ import type { Database } from '../db/database';
 import type { Services } from '../services/services';
 import type { DeviceSlice } from './slices/deviceSlice';
 import type { EntrySlice } from './slices/entrySlice';
+import type { NotificationSlice } from './slices/notificationSlice';
 import type { QuerySlice } from './slices/querySlice';
 import type { UserSettingsSlice } from './slices/userSettingsSlice';
 import type { SnackbarSlice } from './slices/snackbarSlice';
@@ -16,6 +17,7 @@ export interface Dependencies extends Omit<Services, 'openDatabase'> {
 export type StoreState = PersistedState &
   DeviceSlice &
   EntrySlice &
+  NotificationSlice &
   QuerySlice &
   UserSettingsSlice &
   SnackbarSlice;

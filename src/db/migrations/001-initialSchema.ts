@@ -46,6 +46,14 @@ BEGIN ${DELETE_ENTRY_TAGS_SQL} ${INSERT_ENTRY_TAGS_SQL} END;
 CREATE TRIGGER deleteEntryTags AFTER DELETE ON entries
 BEGIN ${DELETE_ENTRY_TAGS_SQL} END;
 
+CREATE TABLE entryComments (
+  id TEXT PRIMARY KEY NOT NULL,
+  entryId TEXT NOT NULL REFERENCES entries (id) ON DELETE CASCADE,
+  text TEXT NOT NULL,
+  createdAt TEXT NOT NULL
+);
+CREATE INDEX entryCommentsByEntry ON entryComments (entryId, createdAt);
+
 -- Records that exist at most once: the settings and the entry draft.
 CREATE TABLE singletons (
   id TEXT PRIMARY KEY NOT NULL,

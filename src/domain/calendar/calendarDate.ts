@@ -64,6 +64,13 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   );
 }
 
+/** Maps 29 February to the 28th when the target year is not a leap year. */
+export function addYears(date: CalendarDate, yearCount: number): CalendarDate {
+  const year = getYear(date) + yearCount;
+  const monthDay = getMonthDay(date);
+  return `${year}-${monthDay === '02-29' && !isLeapYear(year) ? '02-28' : monthDay}`;
+}
+
 /** Returns a negative count when endDate is before startDate. */
 export function countDaysBetween(
   startDate: CalendarDate,

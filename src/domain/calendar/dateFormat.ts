@@ -1,12 +1,15 @@
 import { getItemAt } from '../collections/arrays';
 import {
+  addDays,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getWeekdayIndex,
   getYear,
   padTwoDigits,
   parseDate,
   type CalendarDate,
 } from './calendarDate';
+import { getWeekStart } from './isoWeek';
 import { parseTime, type TimeOfDay } from './timestamp';
 
 export const MONTH_NAMES = [
@@ -93,6 +96,25 @@ export function formatRelativeDate(
     RELATIVE_DAY_NAMES.get(countDaysBetween(today, date)) ??
     formatOtherDate(date)
   );
+}
+
+/** For use inside a sentence. Examples: `tomorrow`, `2 Oct 2028`. */
+export function formatUpcomingDate(
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  return (
+    RELATIVE_DAY_NAMES.get(countDaysBetween(today, date))?.toLowerCase() ??
+    formatShortDate(date)
+  );
+}
+
+/** Formats the week that contains date. Examples: `11–17 Oct`, `27 Sep–3 Oct`. */
+export function formatWeekRange(date: CalendarDate): string {
+  const monday = getWeekStart(date);
+  const sunday = addDays(monday, DAYS_PER_WEEK - 1);
+  const isOneMonth = getMonthName(monday) === getMonthName(sunday);
+  return `${isOneMonth ? parseDate(monday).day : formatDayMonth(monday)}–${formatDayMonth(sunday)}`;
 }
 
 /** Examples: `17:40`, `5:40 pm`. */

@@ -27,11 +27,13 @@ export function createEmptyDraft(id: string, now: Timestamp): EntryDraft {
   };
 }
 
+/** Returns true when no field other than occurredAt has been filled in. */
 export function isDraftEmpty(draft: EntryDraft): boolean {
-  return (
-    JSON.stringify(draft) ===
-    JSON.stringify(createEmptyDraft(draft.id, draft.createdAt))
-  );
+  const emptyDraft = {
+    ...createEmptyDraft(draft.id, draft.createdAt),
+    occurredAt: draft.occurredAt,
+  };
+  return JSON.stringify(draft) === JSON.stringify(emptyDraft);
 }
 
 /** Appends name to people unless it is blank or already present in any letter case. */

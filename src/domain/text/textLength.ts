@@ -33,3 +33,11 @@ export function limitTextChange(
     ...next.slice(next.length - suffixLength),
   ].join('');
 }
+
+/** Cuts text to maxLength code points and appends an ellipsis if it was longer. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  return codePoints.length <= maxLength
+    ? text
+    : `${codePoints.slice(0, maxLength).join('').trimEnd()}…`;
+}

@@ -1,5 +1,6 @@
 import { initializeDatabase } from '../../db/initializeDatabase';
 import type { Services } from '../services';
+import { createNotifeeScheduler } from './createNotifeeScheduler';
 import { deviceClock } from './deviceClock';
 import { getRegionalSettings } from './getRegionalSettings';
 import { openSqliteConnection } from './openSqliteConnection';
@@ -8,6 +9,7 @@ export function createDeviceServices(): Services {
   return {
     openDatabase: async () => initializeDatabase(await openSqliteConnection()),
     clock: deviceClock,
+    notificationScheduler: createNotifeeScheduler(),
     getRegionalSettings,
   };
 }

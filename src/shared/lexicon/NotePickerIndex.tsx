@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listRecentTagIds } from '../../db/repositories/suggestionRepository';
+import { listRecentTagIds } from '../../db/queries/suggestions';
 import { removeDuplicates } from '../../domain/collections/arrays';
 import { FAMILIES, type FamilyId } from '../../domain/lexicon/lexicon';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../theme';

@@ -1,4 +1,8 @@
 import {
+  deleteEntryComment,
+  upsertEntryComments,
+} from '../../db/repositories/entryCommentRepository';
+import {
   deleteEntry,
   upsertEntries,
 } from '../../db/repositories/entryRepository';
@@ -8,6 +12,7 @@ import {
   upsertSingleton,
 } from '../../db/repositories/singletonRepository';
 import type { Entry } from '../../domain/diary/entry';
+import type { EntryComment } from '../../domain/diary/entryComment';
 import type { EntryDraft } from '../../domain/diary/entryDraft';
 import type { SliceContext } from '../storeTypes';
 
@@ -15,6 +20,8 @@ export interface EntrySlice {
   /** Upserts entry by id, and deletes the stored draft if it has the same id. */
   saveEntry: (entry: Entry) => Promise<void>;
   deleteEntry: (entryId: string) => Promise<void>;
+  saveEntryComment: (comment: EntryComment) => Promise<void>;
+  deleteEntryComment: (commentId: string) => Promise<void>;
   saveEntryDraft: (draft: EntryDraft) => Promise<void>;
   deleteEntryDraft: () => Promise<void>;
 }
@@ -41,6 +48,16 @@ export function createEntrySlice({
 
     async deleteEntry(entryId) {
       await deleteEntry(database, entryId);
+      getState().invalidateQueries('entries');
+    },
+
+    async saveEntryComment(comment) {
+      await upsertEntryComments(database, [comment]);
+      getState().invalidateQueries('entries');
+    },
+
+    async deleteEntryComment(commentId) {
+      await deleteEntryComment(database, commentId);
       getState().invalidateQueries('entries');
     },
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { listPeople } from '../../../../db/repositories/suggestionRepository';
+import { listPeople } from '../../../../db/queries/suggestions';
 import { toggleItem } from '../../../../domain/collections/arrays';
 import { PERSON_MAX_LENGTH } from '../../../../domain/diary/entry';
 import {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { listPlaces } from '../../../../db/repositories/suggestionRepository';
+import { listPlaces } from '../../../../db/queries/suggestions';
 import { PLACE_MAX_LENGTH } from '../../../../domain/diary/entry';
 import { AppTextInput, FormRow, useDisclosure } from '../../../../shared';
 import { Suggestions } from './Suggestions';

@@ -10,7 +10,7 @@ import { createSeededRandom } from '../../domain/art/seededRandom';
 import { getLocalDate } from '../../domain/calendar/timestamp';
 import { matchEntryDate } from '../../domain/resurfacing/matchEntryDate';
 import { upsertEntries } from '../repositories/entryRepository';
-import { listResurfacedEntries } from '../repositories/resurfacingRepository';
+import { listResurfacedEntries } from '../queries/resurfacedEntries';
 
 const entries = generateEntries(
   createSeededRandom('resurfacing'),

@@ -1,6 +1,6 @@
 import { removeDuplicates } from '../../domain/collections/arrays';
 import type { SqlExecutor } from '../database';
-import { listEntries } from './entryRepository';
+import { listEntries } from '../repositories/entryRepository';
 
 const RECENT_ENTRY_COUNT = 30;
 const MAX_RECENT_TAG_COUNT = 6;

@@ -16,7 +16,7 @@ import {
   type ResurfacingMatch,
 } from '../../domain/resurfacing/matchEntryDate';
 import type { PageRange, SqlExecutor } from '../database';
-import { NEWEST_FIRST_SQL, selectEntries } from './entryRow';
+import { NEWEST_FIRST_SQL, selectEntries } from '../repositories/entryRow';
 
 export interface ResurfacedEntry {
   entry: Entry;
@@ -108,4 +108,14 @@ export async function listResurfacedEntries(
     limit: limit - anniversaryItems.length,
   });
   return { items: [...anniversaryItems, ...sameWeekItems], totalCounts };
+}
+
+/** Returns one row per distinct entry date, read from a covering index. */
+export function listEntryDateCounts(
+  executor: SqlExecutor,
+): Promise<EntryDateCount[]> {
+  return executor.selectRows(
+    `SELECT entryDate, count(*) AS entryCount FROM entries
+     WHERE isResurfacingEnabled GROUP BY monthDay, entryDate`,
+  );
 }
