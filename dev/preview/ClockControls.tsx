@@ -1,25 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import {
-  addDays,
-  buildDate,
-  parseDate,
-  type CalendarDate,
-} from '../../src/domain/calendar/calendarDate';
+import { addDays, addYears } from '../../src/domain/calendar/calendarDate';
 import { formatLongDate } from '../../src/domain/calendar/dateFormat';
 import { getCurrentDate } from '../../src/services/clock';
 import { AppChip, ChipGroup, SectionHeader } from '../../src/shared';
 import type { Preview } from './createPreview';
-
-function addYears(date: CalendarDate, yearCount: number): CalendarDate {
-  const { year, month, day } = parseDate(date);
-  return buildDate(
-    year + yearCount,
-    month,
-    month === 2 ? Math.min(day, 28) : day,
-  );
-}
 
 const DIRECTIONS = [
   { symbol: '+', sign: 1 },

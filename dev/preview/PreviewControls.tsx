@@ -5,6 +5,7 @@ import { AppButton, AppText, ChipGroup, SectionHeader } from '../../src/shared';
 import { SPACING } from '../../src/theme';
 import { ClockControls } from './ClockControls';
 import type { Preview } from './createPreview';
+import { NotificationControls } from './NotificationControls';
 
 export function PreviewControls({ preview }: { preview: Preview }): ReactNode {
   return (
@@ -29,6 +30,7 @@ export function PreviewControls({ preview }: { preview: Preview }): ReactNode {
         Both replace what is in the preview.
       </AppText>
       <ClockControls preview={preview} />
+      <NotificationControls preview={preview} />
     </ScrollView>
   );
 }

@@ -14,7 +14,12 @@ import {
 import { deviceClock } from '../../src/services/device/deviceClock';
 import { getRegionalSettings } from '../../src/services/device/getRegionalSettings';
 import { openSqliteConnection } from '../../src/services/device/openSqliteConnection';
+import type { PermissionStatus } from '../../src/services/notificationScheduler';
 import type { Services } from '../../src/services/services';
+import {
+  createFakeNotificationScheduler,
+  type FakeNotificationScheduler,
+} from '../fakes/createFakeNotificationScheduler';
 import {
   insertGeneratedData,
   type GeneratorOptions,
@@ -31,7 +36,11 @@ interface PreviewState {
 export interface Preview {
   store: StoreApi<PreviewState>;
   services: Services;
+  notificationScheduler: FakeNotificationScheduler;
   setDate: (date: CalendarDate) => void;
+  setPermissionStatus: (permissionStatus: PermissionStatus) => void;
+  /** Moves the clock to date and presses that day's notification. */
+  deliverNotification: (date: CalendarDate) => void;
   loadSampleData: () => Promise<void>;
   loadGeneratedData: (options: GeneratorOptions) => Promise<void>;
   resetApp: () => Promise<void>;
@@ -56,6 +65,15 @@ export function createPreview(): Preview {
     ...deviceClock,
     getEpochMs: () => Date.now() + store.getState().clockOffsetMs,
   };
+  const notificationScheduler = createFakeNotificationScheduler(
+    clock,
+    'granted',
+  );
+  notificationScheduler.store.subscribe((state, previousState) => {
+    if (state.permissionStatus !== previousState.permissionStatus) {
+      emitForegroundEvent();
+    }
+  });
   let database: Database | undefined;
 
   async function openDatabase(): Promise<Database> {
@@ -79,17 +97,32 @@ export function createPreview(): Preview {
     store.setState(({ launchCount }) => ({ launchCount: launchCount + 1 }));
   }
 
+  function setDate(date: CalendarDate): void {
+    const time = getLocalTime(getCurrentTimestamp(clock));
+    store.setState({
+      clockOffsetMs:
+        toEpochMs({ date, time }, clock.getTimeZone()) - Date.now(),
+    });
+    emitForegroundEvent();
+  }
+
   return {
     store,
-    services: { openDatabase, clock, getRegionalSettings },
+    services: {
+      openDatabase,
+      clock,
+      getRegionalSettings,
+      notificationScheduler,
+    },
+    notificationScheduler,
+    setDate,
 
-    setDate(date) {
-      const time = getLocalTime(getCurrentTimestamp(clock));
-      store.setState({
-        clockOffsetMs:
-          toEpochMs({ date, time }, clock.getTimeZone()) - Date.now(),
-      });
-      emitForegroundEvent();
+    setPermissionStatus: (permissionStatus) =>
+      notificationScheduler.store.setState({ permissionStatus }),
+
+    deliverNotification(date) {
+      setDate(date);
+      notificationScheduler.pressNotification(date);
     },
 
     loadSampleData: () => replaceData(insertSampleData),

@@ -3,14 +3,12 @@ import * as v from 'valibot';
 import { createSeededRandom } from '../../src/domain/art/seededRandom';
 import {
   addDays,
-  buildDate,
-  DAYS_PER_WEEK,
+  addYears,
   getMonthDay,
-  getWeekdayIndex,
   getYear,
   type CalendarDate,
 } from '../../src/domain/calendar/calendarDate';
-import { getIsoWeek } from '../../src/domain/calendar/isoWeek';
+import { getIsoWeek, getIsoWeekStart } from '../../src/domain/calendar/isoWeek';
 import { buildTime } from '../../src/domain/calendar/timestamp';
 import { entrySchema, type Entry } from '../../src/domain/diary/entry';
 import templates from './entries.json';
@@ -35,11 +33,8 @@ function buildSampleEntry(
 /** Returns a date in today's ISO week, yearsAgo years earlier, that is not an anniversary. */
 function getSameWeekDate(today: CalendarDate, yearsAgo: number): CalendarDate {
   const { weekYear, weekNumber } = getIsoWeek(today);
-  const january4 = buildDate(weekYear - yearsAgo, 1, 4);
-  const monday = addDays(
-    january4,
-    (weekNumber - 1) * DAYS_PER_WEEK - getWeekdayIndex(january4),
-  );
+  // Few earlier years have a week 53.
+  const monday = getIsoWeekStart(weekYear - yearsAgo, Math.min(weekNumber, 52));
   return getMonthDay(monday) === getMonthDay(today)
     ? addDays(monday, 1)
     : monday;
@@ -59,10 +54,7 @@ function getSeasonalDate(
 export function buildSampleEntries(today: CalendarDate): Entry[] {
   return [
     ...templates.anniversary.map((template) =>
-      buildSampleEntry(
-        template,
-        `${getYear(today) - template.yearsAgo}-${getMonthDay(today)}`,
-      ),
+      buildSampleEntry(template, addYears(today, -template.yearsAgo)),
     ),
     ...templates.sameWeek.map((template) =>
       buildSampleEntry(template, getSameWeekDate(today, template.yearsAgo)),

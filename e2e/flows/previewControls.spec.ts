@@ -33,3 +33,17 @@ test('Reset removes the sample data', async ({ app, page }) => {
 
   await expect(appFrame.getByText('Write your first smell')).toBeVisible();
 });
+
+test('Deliver opens the carousel from another screen', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/');
+  const appFrame = page.frameLocator('iframe');
+  await app.pressButton('Load sample diary');
+  await appFrame.getByRole('button', { name: 'Your year' }).click();
+
+  await app.pressButton('Deliver');
+
+  await expect(appFrame.getByTestId('resurfacing-carousel')).toBeVisible();
+});

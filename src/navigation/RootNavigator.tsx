@@ -4,11 +4,14 @@ import type { ReactNode } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import {
+  EntryCommentEditorScreen,
   EntryCreateScreen,
   EntryDetailScreen,
   EntryEditScreen,
   EntrySearchScreen,
 } from '../features/diary';
+import { YearOverviewScreen } from '../features/resurfacing';
+import { SettingsMenuScreen } from '../features/settings';
 import { useDeviceStateSync, type StackParamList } from '../shared';
 import { createNavigationTheme } from '../theme/navigationTheme';
 import { TabNavigator } from './TabNavigator';
@@ -29,6 +32,12 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
         <Stack.Screen name="EntryCreate" component={EntryCreateScreen} />
         <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
+        <Stack.Screen
+          name="EntryCommentEditor"
+          component={EntryCommentEditorScreen}
+        />
+        <Stack.Screen name="YearOverview" component={YearOverviewScreen} />
+        <Stack.Screen name="Settings" component={SettingsMenuScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

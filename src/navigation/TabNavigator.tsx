@@ -5,6 +5,7 @@ import {
 import type { ReactNode } from 'react';
 
 import { EntryListScreen } from '../features/diary';
+import { NotificationSync } from '../features/resurfacing';
 import { AppIcon, useHasSideRail, type TabParamList } from '../shared';
 import type { IconName } from '../theme';
 import { TabBar } from './TabBar';
@@ -26,18 +27,21 @@ function createTabOptions(
 export function TabNavigator(): ReactNode {
   const hasSideRail = useHasSideRail();
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{
-        headerShown: false,
-        tabBarPosition: hasSideRail ? 'left' : 'bottom',
-      }}
-    >
-      <Tab.Screen
-        name="EntryList"
-        component={EntryListScreen}
-        options={createTabOptions('Stream', 'scent')}
-      />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: hasSideRail ? 'left' : 'bottom',
+        }}
+      >
+        <Tab.Screen
+          name="EntryList"
+          component={EntryListScreen}
+          options={createTabOptions('Stream', 'scent')}
+        />
+      </Tab.Navigator>
+      <NotificationSync />
+    </>
   );
 }

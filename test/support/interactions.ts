@@ -56,3 +56,14 @@ export async function pickDate(date: string) {
   );
   await pressButton('Done');
 }
+
+/** Performs a screen reader's swipe on an adjustable element. */
+export async function adjustElement(
+  name: string | RegExp,
+  actionName: 'increment' | 'decrement',
+) {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await flushUpdates();
+}

@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createFakeClock } from '../../dev/fakes/createFakeClock';
+import { createFakeNotificationScheduler } from '../../dev/fakes/createFakeNotificationScheduler';
 import { App } from '../../src/App';
 import type { Database } from '../../src/db/database';
 import { upsertEntries } from '../../src/db/repositories/entryRepository';
@@ -11,6 +12,7 @@ import {
   createDefaultSettings,
   type Settings,
 } from '../../src/domain/settings/settings';
+import type { PermissionStatus } from '../../src/services/notificationScheduler';
 import type { RegionalSettings, Services } from '../../src/services/services';
 import { flushUpdates } from './interactions';
 import { openTestDatabase } from './sqliteConnection';
@@ -23,6 +25,7 @@ interface RenderOptions {
   regionalSettings?: Partial<RegionalSettings>;
   /** Inserts other records, after entries. */
   seedDatabase?: (database: Database) => Promise<void>;
+  permissionStatus?: PermissionStatus;
   serviceOverrides?: Partial<Services>;
 }
 
@@ -45,6 +48,7 @@ export async function renderApp({
   settings,
   regionalSettings,
   seedDatabase,
+  permissionStatus = 'undetermined',
   serviceOverrides,
 }: RenderOptions = {}) {
   const { connection, database } = await openTestDatabase();
@@ -59,7 +63,12 @@ export async function renderApp({
 
   const appStateListeners = mockAppState();
   const clock = createFakeClock(now, timeZone);
+  const notificationScheduler = createFakeNotificationScheduler(
+    clock,
+    permissionStatus,
+  );
   const services: Services = {
+    notificationScheduler,
     openDatabase: async () => database,
     clock,
     getRegionalSettings: () => ({
@@ -92,5 +101,13 @@ export async function renderApp({
   }
 
   await launchApp();
-  return { connection, database, clock, launchApp, relaunchApp, foregroundApp };
+  return {
+    connection,
+    database,
+    clock,
+    notificationScheduler,
+    launchApp,
+    relaunchApp,
+    foregroundApp,
+  };
 }

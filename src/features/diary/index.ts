@@ -1,3 +1,4 @@
+export { EntryCommentEditorScreen } from './screens/EntryCommentEditorScreen';
 export { EntryCreateScreen } from './screens/EntryCreateScreen';
 export { EntryDetailScreen } from './screens/EntryDetailScreen';
 export { EntryEditScreen } from './screens/EntryEditScreen';

@@ -58,7 +58,7 @@ export function EntryCard({ entry, dateLabel }: EntryCardProps): ReactNode {
             <AppText
               variant="label"
               color="onSurfaceVariant"
-              style={styles.emotion}
+              style={entry.tagIds.length > 0 && styles.trailingEmotion}
             >
               {formatEmotion(entry.emotion)}
             </AppText>
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     gap: 6,
     marginTop: SPACING.sm,
   },
-  emotion: { marginLeft: 'auto' },
+  trailingEmotion: { marginLeft: 'auto' },
 });

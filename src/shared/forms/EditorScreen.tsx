@@ -1,14 +1,4 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -23,23 +13,32 @@ import { useAsyncAction } from '../hooks/useAsyncAction';
 import { Screen } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
 import { useBottomPadding } from '../layout/useBottomPadding';
-import { useAppNavigation } from '../navigation/routes';
 import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
+import { DeleteButton, type DeleteButtonProps } from '../sheets/DeleteButton';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 /** Keeps the suggestions and the error below a focused input above the keyboard. */
 const KEYBOARD_OFFSET = 96;
+
+export interface DeleteOptions extends DeleteButtonProps {
+  /** Navigates away after onDelete. */
+  onDeleted: () => void;
+}
 
 interface EditorScreenProps<Value> {
   title: string;
   /** The validated form value, or null while any field is invalid. */
   record: Value | null;
   isDirty: boolean;
+  /** True when the changes are also stored as a draft. */
+  isAutosaved?: boolean;
   /** Called when Save is pressed while record is null. */
   onInvalid: () => void;
   onSave: (record: Value) => Promise<void>;
-  /** Navigates away. Called once the unsaved-changes guard is off. */
+  /** Navigates away after onSave. */
   onSaved: (record: Value) => void;
   onDiscard?: () => Promise<void>;
+  deleteOptions?: DeleteOptions;
   children: ReactNode;
 }
 
@@ -48,36 +47,22 @@ export function EditorScreen<Value>({
   title,
   record,
   isDirty,
+  isAutosaved = false,
   onInvalid,
   onSave,
   onSaved,
   onDiscard,
+  deleteOptions,
   children,
 }: EditorScreenProps<Value>): ReactNode {
-  const navigation = useAppNavigation();
   const bottomPadding = useBottomPadding();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [savedRecord, setSavedRecord] = useState<Value | null>(null);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-
-  usePreventRemove(isDirty && savedRecord === null, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-
-  // usePreventRemove reads the last rendered value, so navigation must follow that render.
-  const handleSaved = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (savedRecord !== null) {
-      handleSaved(savedRecord);
-    }
-  }, [savedRecord]);
+  const guard = useUnsavedChangesGuard(isDirty, isAutosaved);
 
   const saveAction = useAsyncAction(async (validRecord: Value) => {
     await onSave(validRecord);
     triggerHaptic('success');
-    setSavedRecord(validRecord);
+    guard.exitWithoutConfirmation(() => onSaved(validRecord));
   }, null);
 
   function handleSavePress(): void {
@@ -92,18 +77,30 @@ export function EditorScreen<Value>({
 
   async function discardChanges(): Promise<void> {
     await onDiscard?.();
-    if (blockedAction !== null) {
-      navigation.dispatch(blockedAction);
-    }
+    guard.confirmExit();
+  }
+
+  async function deleteRecord({
+    onDelete,
+    onDeleted,
+  }: DeleteOptions): Promise<void> {
+    await onDelete();
+    guard.exitWithoutConfirmation(onDeleted);
   }
 
   return (
     <Screen
       header={
         <StackHeader title={title} isModal>
+          {deleteOptions && (
+            <DeleteButton
+              {...deleteOptions}
+              onDelete={() => deleteRecord(deleteOptions)}
+            />
+          )}
           <AppButton
             label="Save"
-            isDisabled={saveAction.isPending || savedRecord !== null}
+            isDisabled={saveAction.isPending || guard.isExiting}
             onPress={handleSavePress}
             style={styles.saveButton}
           />
@@ -127,8 +124,8 @@ export function EditorScreen<Value>({
         {children}
       </KeyboardAwareScrollView>
       <ConfirmationSheet
-        isOpen={blockedAction !== null}
-        onClose={() => setBlockedAction(null)}
+        isOpen={guard.isConfirming}
+        onClose={guard.cancelExit}
         title="Discard your changes?"
         message="What you have written here has not been saved."
         confirmLabel="Discard"
@@ -140,7 +137,7 @@ export function EditorScreen<Value>({
 }
 
 const styles = StyleSheet.create({
-  saveButton: { marginRight: SPACING.sm },
+  saveButton: { marginHorizontal: SPACING.sm },
   banner: { paddingBottom: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
   form: {
     gap: SPACING.lg,

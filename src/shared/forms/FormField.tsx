@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../../theme';
 import { AppText } from '../text/AppText';
+import { FieldError } from './FieldError';
 
 interface FormFieldProps {
   label: string;
@@ -24,16 +25,7 @@ export function FormField({
         {label}
       </AppText>
       {children}
-      {errorMessage !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="error"
-        >
-          {errorMessage}
-        </AppText>
-      )}
+      <FieldError message={errorMessage} />
     </View>
   );
 }

@@ -6,16 +6,19 @@ import { SPACING } from '../../theme';
 import { Card } from '../layout/Card';
 import { AppText } from '../text/AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { FieldError } from './FieldError';
 
 interface QuoteFieldProps extends AppTextInputProps {
   prompt: string;
   accentColor?: string;
+  errorMessage?: string;
 }
 
 /** A card for one of the user's own lines, with a prompt and a length counter. */
 export function QuoteField({
   prompt,
   accentColor,
+  errorMessage,
   ...inputProps
 }: QuoteFieldProps): ReactNode {
   return (
@@ -29,6 +32,7 @@ export function QuoteField({
         </AppText>
       </View>
       <AppTextInput variant="quoteMedium" multiline {...inputProps} />
+      <FieldError message={errorMessage} />
     </Card>
   );
 }

@@ -20,3 +20,22 @@ export function useQuery<Parameters extends unknown[], Data>(
     runQuery(database, ...parameters),
   );
 }
+
+/** Returns a result that has data once both queries do, and fails when either does. */
+export function combineQueries<First, Second>(
+  first: QueryResult<First>,
+  second: QueryResult<Second>,
+): QueryResult<[First, Second]> {
+  return {
+    data:
+      first.data === undefined || second.data === undefined
+        ? undefined
+        : [first.data, second.data],
+    error: first.error ?? second.error,
+    hasFailed: first.hasFailed || second.hasFailed,
+    retry() {
+      first.retry();
+      second.retry();
+    },
+  };
+}

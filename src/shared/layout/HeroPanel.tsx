@@ -41,5 +41,10 @@ const styles = StyleSheet.create({
     right: 0,
     top: -OVERSCROLL_HEIGHT,
   },
-  content: { gap: SPACING.sm, padding: 20, paddingTop: SPACING.sm },
+  content: {
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    paddingBottom: 20,
+    paddingTop: SPACING.sm,
+  },
 });

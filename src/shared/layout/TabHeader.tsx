@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '../../theme';
+import { AppIconButton } from '../controls/AppIconButton';
+import { useAppNavigation } from '../navigation/routes';
 import { AppText } from '../text/AppText';
 
 interface TabHeaderProps {
@@ -16,6 +18,7 @@ export function TabHeader({
   subtitle,
   children,
 }: TabHeaderProps): ReactNode {
+  const navigation = useAppNavigation();
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -27,6 +30,11 @@ export function TabHeader({
         </AppText>
       </View>
       {children}
+      <AppIconButton
+        icon="cog-outline"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
     </View>
   );
 }

@@ -7,6 +7,9 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import type { EntryComment } from '../../domain/diary/entryComment';
+
 export type TabParamList = {
   EntryList: { scrollsToTop: boolean } | undefined;
 };
@@ -15,8 +18,11 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   EntrySearch: undefined;
   EntryDetail: { entryId: string };
-  EntryCreate: { tagId?: string; opensDatePicker?: boolean } | undefined;
+  EntryCreate: { tagId?: string; isBackdated?: boolean } | undefined;
   EntryEdit: { entryId: string };
+  EntryCommentEditor: { entryId: string; comment?: EntryComment };
+  YearOverview: { date: CalendarDate } | undefined;
+  Settings: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> =

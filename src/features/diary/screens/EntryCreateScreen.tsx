@@ -1,31 +1,52 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 
+import { addYears } from '../../../domain/calendar/calendarDate';
+import { getLocalDate, getLocalTime } from '../../../domain/calendar/timestamp';
+import { replaceLocalDateTime } from '../../../domain/calendar/timeZone';
 import { removeDuplicates } from '../../../domain/collections/arrays';
 import {
   createEmptyDraft,
   isDraftEmpty,
   type EntryDraft,
 } from '../../../domain/diary/entryDraft';
-import { getCurrentTimestamp } from '../../../services/clock';
+import { getCurrentTimestamp, type Clock } from '../../../services/clock';
 import type { ScreenProps } from '../../../shared';
 import { useAppStore, useDependencies } from '../../../store/StoreContext';
 import { EntryEditor } from '../components/editor/EntryEditor';
+
+/** Returns an empty draft dated now or, when isBackdated, one year ago. */
+function createNewDraft(clock: Clock, isBackdated: boolean): EntryDraft {
+  const now = getCurrentTimestamp(clock);
+  const draft = createEmptyDraft(randomUUID(), now);
+  if (!isBackdated) {
+    return draft;
+  }
+  const target = {
+    date: addYears(getLocalDate(now), -1),
+    time: getLocalTime(now),
+  };
+  return {
+    ...draft,
+    occurredAt: replaceLocalDateTime(now, target, clock.getTimeZone()),
+  };
+}
 
 /** Continues the stored draft if there is one, and stores every change to it. */
 export function EntryCreateScreen({
   route,
 }: ScreenProps<'EntryCreate'>): ReactNode {
-  const { tagId, opensDatePicker = false } = route.params ?? {};
+  const { tagId, isBackdated = false } = route.params ?? {};
   const { clock } = useDependencies();
   const storedDraft = useAppStore((state) => state.entryDraft);
   const saveEntryDraft = useAppStore((state) => state.saveEntryDraft);
   const deleteEntryDraft = useAppStore((state) => state.deleteEntryDraft);
   const [hasUserInput, setHasUserInput] = useState(storedDraft !== null);
-  const [hasAutosaveFailed, setHasAutosaveFailed] = useState(false);
+  const [autosaveStatus, setAutosaveStatus] = useState<'saved' | 'failed'>(
+    'saved',
+  );
   const [draft, setDraft] = useState(() => {
-    const baseDraft =
-      storedDraft ?? createEmptyDraft(randomUUID(), getCurrentTimestamp(clock));
+    const baseDraft = storedDraft ?? createNewDraft(clock, isBackdated);
     return tagId === undefined
       ? baseDraft
       : {
@@ -41,8 +62,8 @@ export function EntryCreateScreen({
       ? deleteEntryDraft()
       : saveEntryDraft(nextDraft);
     write.then(
-      () => setHasAutosaveFailed(false),
-      () => setHasAutosaveFailed(true),
+      () => setAutosaveStatus('saved'),
+      () => setAutosaveStatus('failed'),
     );
   }
 
@@ -51,8 +72,8 @@ export function EntryCreateScreen({
       title="New smell"
       draft={draft}
       isDirty={hasUserInput && !isDraftEmpty(draft)}
-      opensDatePicker={opensDatePicker}
-      hasAutosaveFailed={hasAutosaveFailed}
+      opensDatePicker={isBackdated && storedDraft === null}
+      autosaveStatus={autosaveStatus}
       onChange={handleChange}
       onDiscard={deleteEntryDraft}
     />

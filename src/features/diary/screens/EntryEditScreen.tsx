@@ -2,11 +2,14 @@ import { useState, type ReactNode } from 'react';
 
 import type { Entry } from '../../../domain/diary/entry';
 import type { EntryDraft } from '../../../domain/diary/entryDraft';
-import type { ScreenProps } from '../../../shared';
+import { useAppNavigation, type ScreenProps } from '../../../shared';
 import { EntryEditor } from '../components/editor/EntryEditor';
 import { EntryLoader } from '../components/EntryLoader';
+import { useEntryDeletion } from '../hooks/useEntryDeletion';
 
 function ExistingEntryEditor({ entry }: { entry: Entry }): ReactNode {
+  const navigation = useAppNavigation();
+  const deletion = useEntryDeletion(entry.id);
   const [initialDraft] = useState<EntryDraft>({ ...entry, pendingPerson: '' });
   const [draft, setDraft] = useState(initialDraft);
   return (
@@ -15,6 +18,7 @@ function ExistingEntryEditor({ entry }: { entry: Entry }): ReactNode {
       draft={draft}
       isDirty={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
       onChange={setDraft}
+      deleteOptions={{ ...deletion, onDeleted: () => navigation.popToTop() }}
     />
   );
 }

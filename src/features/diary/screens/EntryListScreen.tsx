@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 
+import { getResurfacingSummary } from '../../../db/queries/resurfacingSummary';
 import { listEntries } from '../../../db/repositories/entryRepository';
 import { formatWeekdayDayMonth } from '../../../domain/calendar/dateFormat';
 import {
   AppFab,
   AppIconButton,
+  combineQueries,
   QueryBoundary,
   Screen,
   TabHeader,
   useAppNavigation,
   usePagedQuery,
+  useQuery,
 } from '../../../shared';
 import { useAppStore } from '../../../store/StoreContext';
 import { DraftCard } from '../components/list/DraftCard';
@@ -20,6 +23,7 @@ export function EntryListScreen(): ReactNode {
   const navigation = useAppNavigation();
   const today = useAppStore((state) => state.today);
   const entriesQuery = usePagedQuery('entries', listEntries, {});
+  const summaryQuery = useQuery('entries', getResurfacingSummary, today);
   const hasEntries = (entriesQuery.data?.length ?? 0) > 0;
 
   return (
@@ -37,10 +41,11 @@ export function EntryListScreen(): ReactNode {
       }
     >
       <DraftCard />
-      <QueryBoundary query={entriesQuery}>
-        {(entries) =>
+      <QueryBoundary query={combineQueries(entriesQuery, summaryQuery)}>
+        {([entries, summary]) =>
           hasEntries ? (
             <MonthlyEntryList
+              summary={summary}
               entries={entries}
               onEndReached={entriesQuery.loadNextPage}
             />

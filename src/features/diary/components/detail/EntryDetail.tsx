@@ -14,7 +14,7 @@ import type { Entry } from '../../../../domain/diary/entry';
 import {
   AppIconButton,
   AppText,
-  ConfirmationSheet,
+  DeleteButton,
   EntryArt,
   getEmotionColor,
   HeroPanel,
@@ -23,10 +23,12 @@ import {
   StackHeader,
   useAppNavigation,
   useBottomPadding,
-  useDisclosure,
 } from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
 import { getTintStyle, SCREEN_MARGIN, SPACING } from '../../../../theme';
+import { ResurfacingSwitch } from '../../../resurfacing';
+import { useEntryDeletion } from '../../hooks/useEntryDeletion';
+import { EntryComments } from './EntryComments';
 import { EntryMetadata } from './EntryMetadata';
 
 export function EntryDetail({ entry }: { entry: Entry }): ReactNode {
@@ -34,8 +36,7 @@ export function EntryDetail({ entry }: { entry: Entry }): ReactNode {
   const navigation = useAppNavigation();
   const bottomPadding = useBottomPadding();
   const uses24HourClock = useAppStore((state) => state.uses24HourClock);
-  const deleteEntry = useAppStore((state) => state.deleteEntry);
-  const deleteSheet = useDisclosure();
+  const deletion = useEntryDeletion(entry.id);
   const { backgroundColor } = getTintStyle(
     colors,
     getEmotionColor(entry.emotion),
@@ -43,7 +44,7 @@ export function EntryDetail({ entry }: { entry: Entry }): ReactNode {
   );
 
   async function handleDelete(): Promise<void> {
-    await deleteEntry(entry.id);
+    await deletion.onDelete();
     navigation.goBack();
   }
 
@@ -59,11 +60,7 @@ export function EntryDetail({ entry }: { entry: Entry }): ReactNode {
               navigation.navigate('EntryEdit', { entryId: entry.id })
             }
           />
-          <AppIconButton
-            icon="trash-can-outline"
-            label="Delete"
-            onPress={deleteSheet.open}
-          />
+          <DeleteButton {...deletion} onDelete={handleDelete} />
         </StackHeader>
       }
     >
@@ -88,16 +85,10 @@ export function EntryDetail({ entry }: { entry: Entry }): ReactNode {
         </HeroPanel>
         <View style={styles.sections}>
           <EntryMetadata entry={entry} />
+          <EntryComments entry={entry} />
+          <ResurfacingSwitch entry={entry} />
         </View>
       </ScrollView>
-      <ConfirmationSheet
-        isOpen={deleteSheet.isOpen}
-        onClose={deleteSheet.close}
-        title="Delete this smell?"
-        message="It leaves your diary for good, along with any lines you have added to it."
-        confirmLabel="Delete smell"
-        onConfirm={handleDelete}
-      />
     </Screen>
   );
 }

@@ -12,7 +12,12 @@ import {
   getCurrentDate,
   getCurrentTimestamp,
 } from '../../../../services/clock';
-import { AppText, EditorScreen, useAppNavigation } from '../../../../shared';
+import {
+  EditorScreen,
+  FieldError,
+  useAppNavigation,
+  type DeleteOptions,
+} from '../../../../shared';
 import { useAppStore, useDependencies } from '../../../../store/StoreContext';
 import { EntryFields } from './EntryFields';
 
@@ -21,7 +26,9 @@ interface EntryEditorProps {
   draft: EntryDraft;
   isDirty: boolean;
   opensDatePicker?: boolean;
-  hasAutosaveFailed?: boolean;
+  /** Undefined when the draft is not autosaved. */
+  autosaveStatus?: 'saved' | 'failed';
+  deleteOptions?: DeleteOptions;
   onChange: (draft: EntryDraft) => void;
   onDiscard?: () => Promise<void>;
 }
@@ -31,7 +38,8 @@ export function EntryEditor({
   draft,
   isDirty,
   opensDatePicker = false,
-  hasAutosaveFailed = false,
+  autosaveStatus,
+  deleteOptions,
   onChange,
   onDiscard,
 }: EntryEditorProps): ReactNode {
@@ -88,11 +96,11 @@ export function EntryEditor({
       onSave={handleSave}
       onSaved={handleSaved}
       onDiscard={onDiscard}
+      isAutosaved={autosaveStatus === 'saved'}
+      deleteOptions={deleteOptions}
     >
-      {hasAutosaveFailed && (
-        <AppText role="alert" variant="caption" color="error">
-          This draft is not being kept as you type. The phone may be full.
-        </AppText>
+      {autosaveStatus === 'failed' && (
+        <FieldError message="This draft is not being kept as you type. The phone may be full." />
       )}
       <EntryFields
         draft={draft}

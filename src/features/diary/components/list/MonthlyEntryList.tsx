@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { ResurfacingSummary } from '../../../../db/queries/resurfacingSummary';
 import { countEntriesByMonth } from '../../../../db/repositories/entryRepository';
 import { getYearMonth } from '../../../../domain/calendar/calendarDate';
 import {
@@ -16,15 +17,23 @@ import { formatCount } from '../../../../domain/text/textFormat';
 import { EntryRowList, useQuery, type EntryListRow } from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
 import { FAB_CLEARANCE } from '../../../../theme';
-import { ResurfacingSection } from '../../../resurfacing';
+import {
+  NotificationInvitation,
+  ResurfacingSection,
+} from '../../../resurfacing';
 import { useScrollToTopRequest } from '../../hooks/useScrollToTopRequest';
 
+/** With more entries than this, the list footer is below the first viewport. */
+const SHORT_LIST_ENTRY_COUNT = 2;
+
 interface MonthlyEntryListProps {
+  summary: ResurfacingSummary;
   entries: Entry[];
   onEndReached: () => void;
 }
 
 export function MonthlyEntryList({
+  summary,
   entries,
   onEndReached,
 }: MonthlyEntryListProps): ReactNode {
@@ -32,6 +41,7 @@ export function MonthlyEntryList({
   const listRef = useRef<FlashListRef<EntryListRow>>(null);
   useScrollToTopRequest(listRef);
 
+  const isShortList = entries.length <= SHORT_LIST_ENTRY_COUNT;
   const entriesByMonth = groupBy(entries, (entry) =>
     getYearMonth(getLocalDate(entry.occurredAt)),
   );
@@ -68,7 +78,13 @@ export function MonthlyEntryList({
         ...monthEntries.map(toEntryRow),
       ])}
       onEndReached={onEndReached}
-      ListHeaderComponent={ResurfacingSection}
+      ListHeaderComponent={
+        <>
+          <ResurfacingSection summary={summary} />
+          {!isShortList && <NotificationInvitation />}
+        </>
+      }
+      ListFooterComponent={isShortList ? <NotificationInvitation /> : null}
       contentContainerStyle={styles.content}
     />
   );

@@ -32,7 +32,7 @@ export function EmotionWheel({
 }: EmotionWheelProps): ReactNode {
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
-    .onEnd((event) => {
+    .onStart((event) => {
       const tappedEmotion = findEmotionAt(event);
       if (tappedEmotion !== null) {
         onSelect(tappedEmotion);

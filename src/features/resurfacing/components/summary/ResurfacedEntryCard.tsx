@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import type { ResurfacedEntry } from '../../../../db/repositories/resurfacingRepository';
+import type { ResurfacedEntry } from '../../../../db/queries/resurfacedEntries';
 import { formatShortDate } from '../../../../domain/calendar/dateFormat';
 import { getLocalDate } from '../../../../domain/calendar/timestamp';
 import { formatEmotion } from '../../../../domain/diary/emotion';

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ResurfacedPage } from '../../../../db/repositories/resurfacingRepository';
-import { SectionHeader } from '../../../../shared';
+import type { ResurfacedPage } from '../../../../db/queries/resurfacedEntries';
+import { SectionHeader, useAppNavigation } from '../../../../shared';
 import { SCREEN_MARGIN, SPACING } from '../../../../theme';
+import { OverflowCard } from './OverflowCard';
 import { PageIndicator } from './PageIndicator';
 import { ResurfacedEntryCard } from './ResurfacedEntryCard';
 
@@ -16,6 +17,7 @@ export function ResurfacingCarousel({
 }: {
   page: ResurfacedPage;
 }): ReactNode {
+  const navigation = useAppNavigation();
   const windowWidth = useWindowDimensions().width;
   const [pageIndex, setPageIndex] = useState(0);
   const cardWidth = Math.min(
@@ -23,12 +25,21 @@ export function ResurfacingCarousel({
     windowWidth - SCREEN_MARGIN - CARD_GAP - NEXT_CARD_VISIBLE_WIDTH,
   );
   const snapInterval = cardWidth + CARD_GAP;
-  const pageCount = page.items.length;
+  const totalCount = page.totalCounts.anniversary + page.totalCounts.sameWeek;
+  const hasOverflow = totalCount > page.items.length;
+  const pageCount = page.items.length + Number(hasOverflow);
+
+  function openYearOverview(): void {
+    navigation.navigate('YearOverview');
+  }
 
   return (
     <View testID="resurfacing-carousel" style={styles.section}>
       <View style={styles.margins}>
-        <SectionHeader title="Returning today" />
+        <SectionHeader
+          title="Returning today"
+          action={{ label: 'Your year', onPress: openYearOverview }}
+        />
         {pageCount === 1 &&
           page.items.map((item) => (
             <ResurfacedEntryCard key={item.entry.id} {...item} />
@@ -43,6 +54,15 @@ export function ResurfacingCarousel({
             renderItem={({ item }) => (
               <ResurfacedEntryCard {...item} width={cardWidth} />
             )}
+            ListFooterComponent={
+              hasOverflow ? (
+                <OverflowCard
+                  totalCount={totalCount}
+                  width={cardWidth}
+                  onPress={openYearOverview}
+                />
+              ) : null
+            }
             initialNumToRender={3}
             snapToInterval={snapInterval}
             decelerationRate="fast"

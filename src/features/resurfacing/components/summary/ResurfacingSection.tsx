@@ -1,38 +1,57 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listResurfacedEntries } from '../../../../db/repositories/resurfacingRepository';
-import { ErrorBanner, useQuery } from '../../../../shared';
+import type { ResurfacingSummary } from '../../../../db/queries/resurfacingSummary';
+import {
+  IconTile,
+  ListRow,
+  RowGroup,
+  useAppNavigation,
+} from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
-import { SCREEN_MARGIN } from '../../../../theme';
+import { EMOTION_COLORS, SCREEN_MARGIN, SPACING } from '../../../../theme';
+import { NextResurfacingCard } from './NextResurfacingCard';
 import { ResurfacingCarousel } from './ResurfacingCarousel';
 
-const CAROUSEL_RANGE = { offset: 0, limit: 12 };
-
-export function ResurfacingSection(): ReactNode {
+/** Today's carousel or, on a day without a match, the next entry to resurface. */
+export function ResurfacingSection({
+  summary,
+}: {
+  summary: ResurfacingSummary;
+}): ReactNode {
+  const navigation = useAppNavigation();
   const today = useAppStore((state) => state.today);
-  const query = useQuery(
-    'entries',
-    listResurfacedEntries,
-    today,
-    CAROUSEL_RANGE,
-  );
-  if (query.hasFailed) {
-    return (
-      <View style={styles.container}>
-        <ErrorBanner
-          message="Today’s returning smells would not load."
-          onRetry={query.retry}
-        />
-      </View>
-    );
+  if (summary.page.items.length > 0) {
+    return <ResurfacingCarousel key={today} page={summary.page} />;
   }
-  if (query.data === undefined || query.data.items.length === 0) {
+  if (summary.next === null) {
     return null;
   }
-  return <ResurfacingCarousel key={today} page={query.data} />;
+  return (
+    <View style={styles.section}>
+      <NextResurfacingCard {...summary.next} />
+      {summary.next.isFirstResurfacing && (
+        <RowGroup>
+          <ListRow
+            title="No need to wait a year"
+            subtitle="Write a smell you remember from this time in an earlier year."
+            leading={
+              <IconTile icon="history" accentColor={EMOTION_COLORS.joy} />
+            }
+            onPress={() =>
+              navigation.navigate('EntryCreate', { isBackdated: true })
+            }
+          />
+        </RowGroup>
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SCREEN_MARGIN },
+  section: {
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.xs,
+  },
 });
