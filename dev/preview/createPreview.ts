@@ -20,10 +20,8 @@ import {
   createFakeNotificationScheduler,
   type FakeNotificationScheduler,
 } from '../fakes/createFakeNotificationScheduler';
-import {
-  insertGeneratedData,
-  type GeneratorOptions,
-} from '../generatedData/insertGeneratedData';
+import type { GeneratorOptions } from '../generatedData/generatorOptions';
+import { insertGeneratedData } from '../generatedData/insertGeneratedData';
 import { insertSampleData } from '../sampleData/insertSampleData';
 
 interface PreviewState {
@@ -90,7 +88,7 @@ export function createPreview(): Preview {
     const { runTransaction } = await openDatabase();
     await runTransaction(async (transaction) => {
       await transaction.executeScript(
-        'DELETE FROM entries; DELETE FROM singletons;',
+        'DELETE FROM entries; DELETE FROM singletons; DELETE FROM bottles; DELETE FROM pantryShelves; DELETE FROM sessionRuns;',
       );
       await insertData?.(transaction, getCurrentDate(clock));
     });

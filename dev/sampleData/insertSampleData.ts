@@ -8,6 +8,8 @@ import {
 } from '../../src/domain/calendar/calendarDate';
 import { getItemAt } from '../../src/domain/collections/arrays';
 import { createDefaultSettings } from '../../src/domain/settings/settings';
+import { insertSampleBottles } from './insertSampleBottles';
+import { insertSampleTraining } from './insertSampleTraining';
 import { buildSampleComments } from './sampleComments';
 import { buildSampleEntries } from './sampleEntries';
 
@@ -21,6 +23,8 @@ export async function insertSampleData(
     executor,
     buildSampleComments(getItemAt(entries, 0)),
   );
+  await insertSampleBottles(executor, today);
+  await insertSampleTraining(executor, today);
   await upsertSingleton(executor, 'settings', {
     ...createDefaultSettings(`${addYears(today, -5)}T09:00:00+00:00`),
     disclaimerSeen: true,

@@ -1,28 +1,14 @@
-import {
-  createBottomTabNavigator,
-  type BottomTabNavigationOptions,
-} from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import { EntryListScreen } from '../features/diary';
 import { NotificationSync } from '../features/resurfacing';
-import { AppIcon, useHasSideRail, type TabParamList } from '../shared';
-import type { IconName } from '../theme';
+import { useHasSideRail } from '../shared';
+import { Tab } from './navigators';
+import { BOTTLE_TAB } from './screens/bottleScreens';
+import { DIARY_TAB } from './screens/diaryScreens';
+import { LEXICON_TAB } from './screens/lexiconScreens';
+import { PROGRESS_TAB } from './screens/progressScreens';
+import { TRAINING_TAB } from './screens/trainingScreens';
 import { TabBar } from './TabBar';
-
-const Tab = createBottomTabNavigator<TabParamList>();
-
-function createTabOptions(
-  title: string,
-  icon: IconName,
-): BottomTabNavigationOptions {
-  return {
-    title,
-    tabBarIcon: ({ color, size }) => (
-      <AppIcon name={icon} color={color} size={size} />
-    ),
-  };
-}
 
 export function TabNavigator(): ReactNode {
   const hasSideRail = useHasSideRail();
@@ -35,11 +21,11 @@ export function TabNavigator(): ReactNode {
           tabBarPosition: hasSideRail ? 'left' : 'bottom',
         }}
       >
-        <Tab.Screen
-          name="EntryList"
-          component={EntryListScreen}
-          options={createTabOptions('Stream', 'scent')}
-        />
+        {DIARY_TAB}
+        {TRAINING_TAB}
+        {PROGRESS_TAB}
+        {BOTTLE_TAB}
+        {LEXICON_TAB}
       </Tab.Navigator>
       <NotificationSync />
     </>

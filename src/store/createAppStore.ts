@@ -1,12 +1,14 @@
 import { createStore } from 'zustand';
 
 import { loadPersistedState } from './loadPersistedState';
+import { createBottleSlice } from './slices/bottleSlice';
 import { createDeviceSlice } from './slices/deviceSlice';
 import { createEntrySlice } from './slices/entrySlice';
 import { createNotificationSlice } from './slices/notificationSlice';
 import { createQuerySlice } from './slices/querySlice';
-import { createUserSettingsSlice } from './slices/userSettingsSlice';
 import { createSnackbarSlice } from './slices/snackbarSlice';
+import { createTrainingSlice } from './slices/trainingSlice';
+import { createUserSettingsSlice } from './slices/userSettingsSlice';
 import type { AppStore, Dependencies, StoreState } from './storeTypes';
 
 export async function createAppStore(
@@ -20,6 +22,8 @@ export async function createAppStore(
     const context = { ...dependencies, setState, getState };
     return {
       ...persistedState,
+      ...createBottleSlice(context),
+      ...createTrainingSlice(context),
       ...createDeviceSlice(context),
       ...createEntrySlice(context),
       ...createNotificationSlice(context),

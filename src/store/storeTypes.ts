@@ -2,20 +2,24 @@ import type { StoreApi } from 'zustand';
 
 import type { Database } from '../db/database';
 import type { Services } from '../services/services';
+import type { PersistedState } from './loadPersistedState';
+import type { BottleSlice } from './slices/bottleSlice';
 import type { DeviceSlice } from './slices/deviceSlice';
 import type { EntrySlice } from './slices/entrySlice';
 import type { NotificationSlice } from './slices/notificationSlice';
 import type { QuerySlice } from './slices/querySlice';
-import type { UserSettingsSlice } from './slices/userSettingsSlice';
 import type { SnackbarSlice } from './slices/snackbarSlice';
-import type { PersistedState } from './loadPersistedState';
+import type { TrainingSlice } from './slices/trainingSlice';
+import type { UserSettingsSlice } from './slices/userSettingsSlice';
 
 export interface Dependencies extends Omit<Services, 'openDatabase'> {
   database: Database;
 }
 
 export type StoreState = PersistedState &
+  BottleSlice &
   DeviceSlice &
+  TrainingSlice &
   EntrySlice &
   NotificationSlice &
   QuerySlice &

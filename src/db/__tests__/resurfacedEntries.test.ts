@@ -9,8 +9,8 @@ import { openTestDatabase } from '../../../test/support/sqliteConnection';
 import { createSeededRandom } from '../../domain/art/seededRandom';
 import { getLocalDate } from '../../domain/calendar/timestamp';
 import { matchEntryDate } from '../../domain/resurfacing/matchEntryDate';
-import { upsertEntries } from '../repositories/entryRepository';
 import { listResurfacedEntries } from '../queries/resurfacedEntries';
+import { upsertEntries } from '../repositories/entryRepository';
 
 const entries = generateEntries(
   createSeededRandom('resurfacing'),

@@ -25,6 +25,16 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
     : [...items, item];
 }
 
+/** Returns a copy of records with record replacing the one of the same id, or appended. */
+export function upsertById<Item extends { id: unknown }>(
+  records: readonly Item[],
+  record: Item,
+): Item[] {
+  return records.some(({ id }) => id === record.id)
+    ? records.map((other) => (other.id === record.id ? record : other))
+    : [...records, record];
+}
+
 export function sumBy<Item>(
   items: readonly Item[],
   getValue: (item: Item) => number,

@@ -7,23 +7,27 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import type { EntryComment } from '../../domain/diary/entryComment';
+import type { BottleRoutes } from './bottleRoutes';
+import type { DiaryRoutes } from './diaryRoutes';
+import type { LexiconRoutes } from './lexiconRoutes';
+import type { SettingsRoutes } from './settingsRoutes';
+import type { TrainingRoutes } from './trainingRoutes';
 
 export type TabParamList = {
   EntryList: { scrollsToTop: boolean } | undefined;
+  SessionList: undefined;
+  Progress: undefined;
+  BottleList: undefined;
+  Lexicon: undefined;
 };
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  EntrySearch: undefined;
-  EntryDetail: { entryId: string };
-  EntryCreate: { tagId?: string; isBackdated?: boolean } | undefined;
-  EntryEdit: { entryId: string };
-  EntryCommentEditor: { entryId: string; comment?: EntryComment };
-  YearOverview: { date: CalendarDate } | undefined;
-  Settings: undefined;
-};
+} & DiaryRoutes &
+  TrainingRoutes &
+  BottleRoutes &
+  LexiconRoutes &
+  SettingsRoutes;
 
 export type ScreenProps<Name extends keyof StackParamList> =
   NativeStackScreenProps<StackParamList, Name>;

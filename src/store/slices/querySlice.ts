@@ -1,7 +1,7 @@
 import type { SliceContext } from '../storeTypes';
 
 /** A group of tables that screens read from SQLite instead of from the store. */
-export type QueryTopic = 'entries';
+export type QueryTopic = 'entries' | 'wears';
 
 export interface QuerySlice {
   queryRevisions: Record<QueryTopic, number>;
@@ -14,7 +14,7 @@ export function createQuerySlice({
   setState,
 }: SliceContext): QuerySlice {
   return {
-    queryRevisions: { entries: 0 },
+    queryRevisions: { entries: 0, wears: 0 },
 
     invalidateQueries(...topics) {
       const queryRevisions = { ...getState().queryRevisions };

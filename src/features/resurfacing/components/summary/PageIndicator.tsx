@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 5,
     justifyContent: 'center',
+    marginBottom: 2,
     marginTop: 10,
   },
   activeDot: { width: 18 },

@@ -7,7 +7,7 @@ const DELETE_ENTRY_TAGS_SQL = `
   WHERE cardId IN (SELECT value FROM json_each(old.tagIds))
     AND occurredAt = old.occurredAt AND entryId = old.id;`;
 
-export const INITIAL_SCHEMA_SQL = `
+export const DIARY_TABLES_SQL = `
 CREATE TABLE entries (
   id TEXT PRIMARY KEY NOT NULL,
   subject TEXT NOT NULL,
@@ -16,7 +16,7 @@ CREATE TABLE entries (
   intensity INTEGER,
   place TEXT NOT NULL,
   people TEXT NOT NULL, -- JSON array
-  bottleId TEXT,
+  bottleId TEXT REFERENCES bottles (id) ON DELETE SET NULL,
   tagIds TEXT NOT NULL, -- JSON array
   isResurfacingEnabled INTEGER NOT NULL,
   occurredAt TEXT NOT NULL,
@@ -31,6 +31,7 @@ CREATE TABLE entries (
 CREATE INDEX entriesByDate ON entries (entryDate, occurredAt);
 CREATE INDEX entriesByMonthDay ON entries (monthDay, entryDate, isResurfacingEnabled);
 CREATE INDEX entriesByWeek ON entries (weekNumber, emotion, entryDate, isResurfacingEnabled);
+CREATE INDEX entriesByBottle ON entries (bottleId, entryDate, occurredAt) WHERE bottleId IS NOT NULL;
 
 -- An inverted index of entries.tagIds, maintained by the triggers below.
 CREATE TABLE entryTags (

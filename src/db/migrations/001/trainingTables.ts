@@ -1,0 +1,11 @@
+export const TRAINING_TABLES_SQL = `
+CREATE TABLE pantryShelves (
+  id INTEGER PRIMARY KEY NOT NULL,
+  json TEXT NOT NULL
+);
+
+CREATE TABLE sessionRuns (
+  id TEXT PRIMARY KEY NOT NULL,
+  json TEXT NOT NULL
+);
+`;

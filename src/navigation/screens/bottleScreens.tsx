@@ -1,0 +1,2 @@
+export const BOTTLE_TAB = null;
+export const BOTTLE_SCREENS = null;

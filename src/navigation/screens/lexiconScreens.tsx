@@ -1,0 +1,2 @@
+export const LEXICON_TAB = null;
+export const LEXICON_SCREENS = null;

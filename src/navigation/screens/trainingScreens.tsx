@@ -1,0 +1,2 @@
+export const TRAINING_TAB = null;
+export const TRAINING_SCREENS = null;

@@ -1,0 +1,3 @@
+export type BottleRoutes = {
+  BottleDetail: { bottleId: string };
+};

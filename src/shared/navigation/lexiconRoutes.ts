@@ -1,0 +1,3 @@
+export type LexiconRoutes = {
+  CardDetail: { cardId: string };
+};

@@ -1,0 +1,3 @@
+export type TrainingRoutes = {
+  SessionResult: { runId: string };
+};
