@@ -12,6 +12,10 @@ export const BOTTLE_TYPES = ['bottle', 'decant', 'sample'] as const;
 export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
 export const TRAIL_LEVELS = [1, 2, 3, 4] as const;
 
+export type BottleType = (typeof BOTTLE_TYPES)[number];
+export type Season = (typeof SEASONS)[number];
+export type TrailLevel = (typeof TRAIL_LEVELS)[number];
+
 export const BOTTLE_NAME_MAX_LENGTH = 200;
 export const CURRENCY_MAX_LENGTH = 8;
 export const REVIEW_LINE_MAX_LENGTH = 280;

@@ -1,0 +1,1 @@
+export { BottleRow } from './components/BottleRow';
