@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useDeviceStateSync } from '../shared';
 import { createNavigationTheme } from '../theme/navigationTheme';
@@ -14,12 +15,17 @@ import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator(): ReactNode {
   const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
   useDeviceStateSync();
 
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, title: 'Redolent' }}
+        screenOptions={{
+          headerShown: false,
+          title: 'Redolent',
+          animation: isMotionReduced ? 'none' : 'default',
+        }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {DIARY_SCREENS}

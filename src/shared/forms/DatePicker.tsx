@@ -52,6 +52,7 @@ export function DatePicker({
     <DatePickerModal
       visible
       mode="single"
+      animationType="fade"
       locale={PICKER_LOCALE}
       label={title}
       saveLabel="Done"

@@ -3,6 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppIcon } from '../../../shared';
 import type { IconName } from '../../../theme';
@@ -19,7 +20,10 @@ export function ThemeProvider({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const baseTheme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  // Paper stops following Reduce Motion once it is given a theme.
+  const isMotionReduced = useReducedMotion();
+  const theme = { ...baseTheme, animation: { scale: isMotionReduced ? 0 : 1 } };
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);
