@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { applyBrowserShims } from './preview/applyBrowserShims';
+import { createDatabaseBenchmarks } from './preview/createDatabaseBenchmarks';
 import { createPreview } from './preview/createPreview';
 import { DesktopFrame } from './preview/DesktopFrame';
 import { PreviewApp } from './preview/PreviewApp';
@@ -15,5 +16,6 @@ if (desktopMediaQuery.matches) {
   applyBrowserShims();
   const preview = createPreview();
   window.preview = preview;
+  window.databaseBenchmarks = createDatabaseBenchmarks(preview.services);
   registerRootComponent(() => <PreviewApp preview={preview} />);
 }

@@ -6,7 +6,7 @@ import { useAppStore, useDependencies } from '../../store/StoreContext';
 import { useAsyncResult } from './useAsyncResult';
 import type { QueryResult } from './useQuery';
 
-const PAGE_ROW_COUNT = 40;
+export const PAGE_ROW_COUNT = 40;
 
 export interface PagedQueryResult<Item> extends QueryResult<Item[]> {
   loadNextPage: () => void;
