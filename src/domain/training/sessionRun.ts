@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { idSchema, timestampSchema } from '../validation/fieldSchemas';
-import { itemNameSchema, shelfIdSchema } from './pantryShelf';
+import { itemNameSchema, itemNamesSchema, shelfIdSchema } from './pantryShelf';
+import { isSessionDefinitionId } from './sessionDefinitions';
 
 const roundSchema = v.object({
   target: itemNameSchema,
@@ -13,12 +14,21 @@ const roundSchema = v.object({
 
 export const sessionRunSchema = v.object({
   id: idSchema,
-  sessionDefId: idSchema,
+  sessionDefId: v.pipe(
+    v.string(),
+    v.check(isSessionDefinitionId, 'This is not one of the training sessions.'),
+  ),
   shelfId: v.nullish(shelfIdSchema, null),
   status: v.picklist(['inProgress', 'completed', 'abandoned']),
   startedAt: timestampSchema,
   finishedAt: v.nullish(timestampSchema, null),
   rounds: v.nullish(v.array(roundSchema), []),
+  /** The jars, copied at the start so that editing the shelf does not change the run. */
+  items: v.nullish(itemNamesSchema, []),
+  /** Memory only: the smelledAt of each jar that is set aside and not yet answered, in order. */
+  pendingSniffTimestamps: v.nullish(v.array(timestampSchema), []),
+  /** Memory only: null until the user ends the delay. */
+  recallStartedAt: v.nullish(timestampSchema, null),
 });
 
 export type Round = v.InferOutput<typeof roundSchema>;
