@@ -1,0 +1,53 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { FirstUseDates } from '../../../../domain/lexicon/cardUsage';
+import type { LexiconCard } from '../../../../domain/lexicon/lexicon';
+import { searchCards } from '../../../../domain/lexicon/searchCards';
+import { FamilyIconTile, useBottomPadding } from '../../../../shared';
+import { NoCardResults } from '../../../../shared/lexicon/NoCardResults';
+import { SCREEN_MARGIN } from '../../../../theme';
+import { CardRow } from './CardRow';
+
+interface SearchResultsProps {
+  searchText: string;
+  firstUseDates: FirstUseDates;
+}
+
+export function SearchResults({
+  searchText,
+  firstUseDates,
+}: SearchResultsProps): ReactNode {
+  const bottomPadding = useBottomPadding();
+  const listRef = useRef<FlashListRef<LexiconCard>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [searchText]);
+
+  return (
+    // Without a keyExtractor rows are keyed by index, so each keystroke updates them in place.
+    <FlashList
+      ref={listRef}
+      testID="card-results"
+      data={searchCards(searchText)}
+      renderItem={({ item: card }) => (
+        <CardRow
+          card={card}
+          isUsed={firstUseDates.has(card.id)}
+          leading={<FamilyIconTile familyId={card.familyId} />}
+        />
+      )}
+      ListEmptyComponent={NoCardResults}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.list, bottomPadding]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,3 @@
+export { CardDetailScreen } from './screens/CardDetailScreen';
+export { FamilyDetailScreen } from './screens/FamilyDetailScreen';
+export { LexiconScreen } from './screens/LexiconScreen';
