@@ -31,13 +31,13 @@ export const bottleSchema = v.object({
   house: v.nullish(createTextSchema(BOTTLE_NAME_MAX_LENGTH), null),
   type: v.picklist(BOTTLE_TYPES),
   sizeMl: v.pipe(
-    v.number(),
+    v.number('A size must be a number, such as 50 or 7.5.'),
     v.finite(),
     v.gtValue(0, 'A size must be more than 0.'),
   ),
   pricePaid: v.nullish(
     v.pipe(
-      v.number(),
+      v.number('A price must be a number, such as 85 or 12.50.'),
       v.finite(),
       v.minValue(0, 'A price cannot be negative.'),
     ),

@@ -1,3 +1,6 @@
 export type BottleRoutes = {
   BottleDetail: { bottleId: string };
+  BottleCreate: undefined;
+  BottleEdit: { bottleId: string };
+  WearList: { bottleId: string };
 };

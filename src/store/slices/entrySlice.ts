@@ -31,10 +31,18 @@ export function createEntrySlice({
   getState,
   setState,
 }: SliceContext): EntrySlice {
+  /** An open editor keeps its bottleId when that bottle is deleted on another screen. */
+  function clearDeletedBottleId<Value extends Entry>(entry: Value): Value {
+    const hasBottle = getState().bottles.some(
+      ({ id }) => id === entry.bottleId,
+    );
+    return hasBottle ? entry : { ...entry, bottleId: null };
+  }
+
   return {
     async saveEntry(entry) {
       const entryDraft = await database.runTransaction(async (transaction) => {
-        await upsertEntries(transaction, [entry]);
+        await upsertEntries(transaction, [clearDeletedBottleId(entry)]);
         const storedDraft = await findSingleton(transaction, 'entryDraft');
         if (storedDraft?.id !== entry.id) {
           return storedDraft;
@@ -61,7 +69,8 @@ export function createEntrySlice({
       getState().invalidateQueries('entries');
     },
 
-    async saveEntryDraft(entryDraft) {
+    async saveEntryDraft(draft) {
+      const entryDraft = clearDeletedBottleId(draft);
       await upsertSingleton(database, 'entryDraft', entryDraft);
       setState({ entryDraft });
     },

@@ -10,4 +10,5 @@ CREATE TABLE wears (
   wornOn TEXT NOT NULL
 );
 CREATE INDEX wearsByBottle ON wears (bottleId, wornOn);
+CREATE INDEX wearsByDate ON wears (wornOn);
 `;

@@ -5,8 +5,10 @@ import { formatEmotion } from '../../../../domain/diary/emotion';
 import type { Entry } from '../../../../domain/diary/entry';
 import { AppText, RowGroup } from '../../../../shared';
 import { SPACING } from '../../../../theme';
+import { BottleRow, useBottle } from '../../../bottles';
 
 export function EntryMetadata({ entry }: { entry: Entry }): ReactNode {
+  const bottle = useBottle(entry.bottleId);
   const fields = [
     {
       label: 'Feeling',
@@ -19,21 +21,24 @@ export function EntryMetadata({ entry }: { entry: Entry }): ReactNode {
     { label: 'With', value: entry.people.join(', ') },
   ].filter((field) => field.value !== '');
 
-  if (fields.length === 0) {
+  if (fields.length === 0 && bottle === undefined) {
     return null;
   }
   return (
     <RowGroup>
-      <View style={styles.fields}>
-        {fields.map(({ label, value }) => (
-          <View key={label} accessible style={styles.field}>
-            <AppText variant="label" color="onSurfaceVariant">
-              {label}
-            </AppText>
-            <AppText>{value}</AppText>
-          </View>
-        ))}
-      </View>
+      {fields.length > 0 && (
+        <View style={styles.fields}>
+          {fields.map(({ label, value }) => (
+            <View key={label} accessible style={styles.field}>
+              <AppText variant="label" color="onSurfaceVariant">
+                {label}
+              </AppText>
+              <AppText>{value}</AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      {bottle && <BottleRow bottle={bottle} subtitle="Wearing" />}
     </RowGroup>
   );
 }

@@ -13,6 +13,7 @@ import {
   RowGroup,
   TitleField,
 } from '../../../../shared';
+import { BottleField } from '../../../bottles';
 import { DateTimeField } from './DateTimeField';
 import { EmotionField } from './EmotionField';
 import { PeopleField } from './PeopleField';
@@ -60,6 +61,10 @@ export function EntryFields({
           people={draft.people}
           pendingPerson={draft.pendingPerson}
           onChange={onChange}
+        />
+        <BottleField
+          bottleId={draft.bottleId}
+          onChange={(bottleId) => onChange({ bottleId })}
         />
         <DateTimeField
           occurredAt={draft.occurredAt}
