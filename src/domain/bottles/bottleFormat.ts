@@ -16,6 +16,7 @@ export const TRAIL_LABELS: Record<TrailLevel, string> = {
   4: 'Fills the room',
 };
 
+const NO_BREAK_SPACE = '\u00A0';
 const SHORT_NAME_MAX_LENGTH = 40;
 const THOUSANDS_BOUNDARY_PATTERN = /\B(?=(\d{3})+\b)/g;
 
@@ -58,7 +59,9 @@ export function formatSeasons(seasons: readonly Season[]): string {
 export function formatTypeCounts(bottles: readonly Bottle[]): string {
   const counts = BOTTLE_TYPES.map((type) => {
     const count = bottles.filter((bottle) => bottle.type === type).length;
-    return count === 0 ? null : formatCount(count, type);
+    return count === 0
+      ? null
+      : formatCount(count, type).replace(' ', NO_BREAK_SPACE);
   });
   return joinParts(counts, ', ');
 }

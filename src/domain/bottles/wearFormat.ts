@@ -92,6 +92,6 @@ export function formatPeakMonths(monthlyShares: readonly number[]): string {
     (_, index) => monthlyShares[index] === maxShare,
   );
   return monthNames.length > MAX_PEAK_MONTH_COUNT
-    ? 'No favourite month yet'
+    ? 'No single favourite month'
     : `Most at home in ${monthNames.join(' and ')}`;
 }

@@ -25,10 +25,8 @@ export function StepMeter({
           key={index}
           style={[
             styles.step,
-            {
-              backgroundColor:
-                index < filledCount ? colors.primary : colors.outlineVariant,
-            },
+            { backgroundColor: colors.primary },
+            index >= filledCount && styles.emptyStep,
           ]}
         />
       ))}
@@ -39,4 +37,5 @@ export function StepMeter({
 const styles = StyleSheet.create({
   meter: { flexDirection: 'row', gap: SPACING.xs },
   step: { borderRadius: RADIUS.pill, flex: 1, height: 6 },
+  emptyStep: { opacity: 0.18 },
 });

@@ -55,7 +55,7 @@ function BottleList(): ReactNode {
         >
           {search.isOpen ? (
             <AppIconButton
-              icon="magnify-close"
+              icon="magnify-remove-outline"
               label="Close search"
               onPress={closeSearch}
             />

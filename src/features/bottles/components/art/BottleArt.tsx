@@ -91,7 +91,7 @@ export function BottleArt({
           fill="#FFFFFF"
           fillOpacity={dark ? 0.08 : 0.7}
         />
-        {/* A native group caches its clip path, so a new body needs a new group. */}
+        {/* The key discards the clip path that a native group caches. */}
         <G key={shape.bodyPath} clipPath={`url(#${clipId})`}>
           {liquidColors.map((color, index) => (
             <Path

@@ -12,6 +12,8 @@ import { useAppStore } from '../../../../store/StoreContext';
 import { SPACING } from '../../../../theme';
 import { BottleArt } from '../art/BottleArt';
 
+const MAX_LARGE_NAME_LENGTH = 40;
+
 interface BottleHeroProps {
   bottle: Bottle;
   backgroundColor: string;
@@ -37,7 +39,16 @@ export function BottleHero({
       }
     >
       <View>
-        <AppText role="heading" variant="screenTitle" isCentered selectable>
+        <AppText
+          role="heading"
+          variant={
+            bottle.name.length > MAX_LARGE_NAME_LENGTH
+              ? 'cardTitle'
+              : 'screenTitle'
+          }
+          isCentered
+          selectable
+        >
           {bottle.name}
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant" isCentered>

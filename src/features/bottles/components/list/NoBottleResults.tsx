@@ -15,7 +15,7 @@ import { BottleIllustration } from '../art/BottleIllustration';
 
 const NO_MATCH_TEXT = {
   title: 'Nothing like that here',
-  message: 'No bottle on your shelf fits. Try a wider look.',
+  message: 'Try another word, type or season.',
 };
 
 const EMPTY_CATEGORY_TEXTS: Partial<
