@@ -47,6 +47,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    ...(isDevelopment ? [] : ['./plugins/withoutNetworkAccess']),
     'expo-font',
     'expo-localization',
     'expo-sqlite',

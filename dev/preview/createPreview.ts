@@ -3,6 +3,7 @@ import { persist } from 'zustand/middleware';
 
 import type { Database, SqlExecutor } from '../../src/db/database';
 import { initializeDatabase } from '../../src/db/initializeDatabase';
+import { replaceTables } from '../../src/db/userData/replaceTables';
 import type { CalendarDate } from '../../src/domain/calendar/calendarDate';
 import { getLocalTime } from '../../src/domain/calendar/timestamp';
 import { toEpochMs } from '../../src/domain/calendar/timeZone';
@@ -23,6 +24,7 @@ import {
 import type { GeneratorOptions } from '../generatedData/generatorOptions';
 import { insertGeneratedData } from '../generatedData/insertGeneratedData';
 import { insertSampleData } from '../sampleData/insertSampleData';
+import { createBrowserFileService } from './createBrowserFileService';
 
 interface PreviewState {
   clockOffsetMs: number;
@@ -86,12 +88,11 @@ export function createPreview(): Preview {
     insertData?: (executor: SqlExecutor, today: CalendarDate) => Promise<void>,
   ): Promise<void> {
     const { runTransaction } = await openDatabase();
-    await runTransaction(async (transaction) => {
-      await transaction.executeScript(
-        'DELETE FROM entries; DELETE FROM singletons; DELETE FROM bottles; DELETE FROM pantryShelves; DELETE FROM sessionRuns;',
-      );
-      await insertData?.(transaction, getCurrentDate(clock));
-    });
+    await runTransaction((transaction) =>
+      replaceTables(transaction, async () =>
+        insertData?.(transaction, getCurrentDate(clock)),
+      ),
+    );
     store.setState(({ launchCount }) => ({ launchCount: launchCount + 1 }));
   }
 
@@ -109,6 +110,7 @@ export function createPreview(): Preview {
     services: {
       openDatabase,
       clock,
+      fileService: createBrowserFileService(),
       getRegionalSettings,
       notificationScheduler,
     },

@@ -1,5 +1,6 @@
 import type { Database } from '../db/database';
 import type { Clock } from './clock';
+import type { FileService } from './fileService';
 import type { NotificationScheduler } from './notificationScheduler';
 
 export interface RegionalSettings {
@@ -12,6 +13,7 @@ export interface RegionalSettings {
 export interface Services {
   openDatabase: () => Promise<Database>;
   clock: Clock;
+  fileService: FileService;
   notificationScheduler: NotificationScheduler;
   getRegionalSettings: () => RegionalSettings;
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import { loadPersistedState } from './loadPersistedState';
+import { createBackupSlice } from './slices/backupSlice';
 import { createBottleSlice } from './slices/bottleSlice';
 import { createDeviceSlice } from './slices/deviceSlice';
 import { createEntrySlice } from './slices/entrySlice';
@@ -14,7 +15,10 @@ import type { AppStore, Dependencies, StoreState } from './storeTypes';
 export async function createAppStore(
   dependencies: Dependencies,
 ): Promise<AppStore> {
-  const { database, clock } = dependencies;
+  const { database, clock, fileService } = dependencies;
+  // Exports are kept until now because a receiver can read them after the share
+  // sheet has closed. A failed deletion must not prevent the launch.
+  await Promise.allSettled([fileService.deleteCachedFiles()]);
   const persistedState = await database.runTransaction((transaction) =>
     loadPersistedState(transaction, clock),
   );
@@ -22,6 +26,7 @@ export async function createAppStore(
     const context = { ...dependencies, setState, getState };
     return {
       ...persistedState,
+      ...createBackupSlice(context),
       ...createBottleSlice(context),
       ...createTrainingSlice(context),
       ...createDeviceSlice(context),

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 import type { Database } from '../db/database';
 import type { Services } from '../services/services';
 import type { PersistedState } from './loadPersistedState';
+import type { BackupSlice } from './slices/backupSlice';
 import type { BottleSlice } from './slices/bottleSlice';
 import type { DeviceSlice } from './slices/deviceSlice';
 import type { EntrySlice } from './slices/entrySlice';
@@ -17,6 +18,7 @@ export interface Dependencies extends Omit<Services, 'openDatabase'> {
 }
 
 export type StoreState = PersistedState &
+  BackupSlice &
   BottleSlice &
   DeviceSlice &
   TrainingSlice &

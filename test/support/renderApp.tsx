@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createFakeClock } from '../../dev/fakes/createFakeClock';
+import { createFakeFileService } from '../../dev/fakes/createFakeFileService';
 import { createFakeNotificationScheduler } from '../../dev/fakes/createFakeNotificationScheduler';
 import { App } from '../../src/App';
 import type { Database } from '../../src/db/database';
@@ -67,7 +68,9 @@ export async function renderApp({
     clock,
     permissionStatus,
   );
+  const fileService = createFakeFileService();
   const services: Services = {
+    fileService,
     notificationScheduler,
     openDatabase: async () => database,
     clock,
@@ -105,6 +108,7 @@ export async function renderApp({
     connection,
     database,
     clock,
+    fileService,
     notificationScheduler,
     launchApp,
     relaunchApp,

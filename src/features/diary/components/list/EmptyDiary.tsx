@@ -16,6 +16,11 @@ export function EmptyDiary(): ReactNode {
         size="large"
         onPress={() => navigation.navigate('EntryCreate')}
       />
+      <AppButton
+        label="Restore a backup"
+        mode="text"
+        onPress={() => navigation.navigate('BackupImport')}
+      />
     </EmptyState>
   );
 }

@@ -1,0 +1,110 @@
+import type * as v from 'valibot';
+
+import { replaceLineBreaks, sanitizeText } from '../text/sanitizeText';
+import { capitalizeText, joinParts } from '../text/textFormat';
+import { truncateText } from '../text/textLength';
+import type { TableName } from './backup';
+import { RECORD_LABELS } from './backupFormat';
+import { InvalidBackupError } from './InvalidBackupError';
+
+const QUOTE_MAX_LENGTH = 40;
+
+/** Any other field is named by the words of its key. */
+const FIELD_LABELS = new Map([
+  ['archivedAt', 'archive date'],
+  ['bottleId', 'bottle'],
+  ['createdAt', 'creation date'],
+  ['entryId', 'entry'],
+  ['exportedAt', 'export date'],
+  ['finishedAt', 'finish time'],
+  ['firstLaunchAt', 'first launch date'],
+  ['isResurfacingEnabled', '“Let this smell return” switch'],
+  ['noteIds', 'notes'],
+  ['occurredAt', 'date'],
+  ['sessionDefId', 'session'],
+  ['shelfId', 'shelf'],
+  ['sizeMl', 'size'],
+  ['startedAt', 'start time'],
+  ['tagIds', 'notes'],
+  ['updatedAt', 'last edit date'],
+  ['wornOn', 'date'],
+]);
+
+/** By valibot issue type. */
+const ISSUE_MESSAGES = new Map([
+  ['array', 'It should be a list.'],
+  ['boolean', 'It should be true or false.'],
+  ['integer', 'It should be a whole number.'],
+  ['max_value', 'It is too high.'],
+  ['min_value', 'It is too low.'],
+  ['number', 'It should be a number.'],
+  ['object', 'Its details are missing.'],
+  ['picklist', 'It is not one of the choices in Redolent.'],
+  ['string', 'It should be text.'],
+]);
+
+/** Replaces valibot's default message, for a schema that has none of its own. */
+export function getIssueMessage({ type, input }: v.BaseIssue<unknown>): string {
+  if (input === undefined || input === null) {
+    return 'It is missing.';
+  }
+  return ISSUE_MESSAGES.get(type) ?? 'Redolent cannot use it.';
+}
+
+function quoteValue(value: unknown): string | null {
+  if (typeof value !== 'string' && typeof value !== 'number') {
+    return null;
+  }
+  const text = replaceLineBreaks(sanitizeText(String(value)));
+  return text === '' ? null : `(“${truncateText(text, QUOTE_MAX_LENGTH)}”)`;
+}
+
+function formatPathKey(key: unknown): string {
+  if (typeof key === 'number') {
+    return `no. ${key + 1}`;
+  }
+  const fieldName = String(key);
+  return (
+    FIELD_LABELS.get(fieldName) ??
+    fieldName.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
+  );
+}
+
+/** record can be unvalidated. Example: `Entry 2 (“Wet slate”)`. */
+export function formatRecordName(
+  tableName: TableName,
+  index: number,
+  record: unknown,
+): string {
+  const { subject, name, text } = (record ?? {}) as Record<string, unknown>;
+  const label = capitalizeText(RECORD_LABELS[tableName].singular);
+  return joinParts(
+    [`${label} ${index + 1}`, quoteValue(subject ?? name ?? text)],
+    ' ',
+  );
+}
+
+interface FieldIssue {
+  /** Empty when the whole record is invalid. */
+  pathKeys: readonly unknown[];
+  value: unknown;
+  message: string;
+}
+
+export function createFieldError(
+  recordName: string,
+  { pathKeys, value, message }: FieldIssue,
+): InvalidBackupError {
+  const fieldName = pathKeys.map(formatPathKey).join(', ');
+  const summary =
+    pathKeys.length === 0
+      ? 'cannot be read'
+      : joinParts(
+          [`has a problem with its ${fieldName}`, quoteValue(value)],
+          ' ',
+        );
+  return new InvalidBackupError(
+    'invalidContent',
+    `${recordName} ${summary}. ${message}`,
+  );
+}

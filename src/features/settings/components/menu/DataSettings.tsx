@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  ErrorBanner,
+  IconTile,
+  ListRow,
+  RowGroup,
+  useAppNavigation,
+} from '../../../../shared';
+import { EMOTION_COLORS, SPACING } from '../../../../theme';
+import { useBackupExport } from '../../hooks/useBackupExport';
+import { OversizedBackupSheet } from '../OversizedBackupSheet';
+import { ExportRow } from './ExportRow';
+
+export function DataSettings({
+  onErasePress,
+}: {
+  onErasePress: () => void;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const backupExport = useBackupExport();
+
+  return (
+    <View style={styles.container}>
+      {backupExport.hasFailed && (
+        <ErrorBanner
+          message="The backup could not be exported. If the phone is nearly full, free some space."
+          onRetry={backupExport.run}
+        />
+      )}
+      <RowGroup>
+        <ExportRow
+          taskKind="backupExport"
+          title="Export a backup (JSON)"
+          subtitle="Everything, in one file"
+          leading={
+            <IconTile
+              icon="tray-arrow-up"
+              accentColor={EMOTION_COLORS.sadness}
+            />
+          }
+          onPress={backupExport.run}
+        />
+        <ExportRow
+          taskKind="csvExport"
+          title="Export spreadsheets (CSV)"
+          subtitle="One file for each table"
+          leading={
+            <IconTile icon="table-large" accentColor={EMOTION_COLORS.fear} />
+          }
+          onPress={() => navigation.navigate('CsvExport')}
+        />
+        <ListRow
+          title="Import a backup"
+          subtitle="Replaces everything on this phone"
+          leading={
+            <IconTile
+              icon="tray-arrow-down"
+              accentColor={EMOTION_COLORS.disgust}
+            />
+          }
+          onPress={() => navigation.navigate('BackupImport')}
+        />
+        <ListRow
+          title="Erase"
+          subtitle="Removes everything you have written"
+          leading={
+            <IconTile
+              icon="trash-can-outline"
+              accentColor={EMOTION_COLORS.anger}
+            />
+          }
+          isDestructive
+          onPress={onErasePress}
+        />
+      </RowGroup>
+      <OversizedBackupSheet backupExport={backupExport} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: SPACING.md } });
