@@ -5,6 +5,15 @@ import {
 } from './database';
 import { MIGRATIONS } from './migrations';
 
+// The last three are for a large restore: they keep its index pages and statement
+// journals in memory, and shrink the WAL file afterwards. cache_size is in KiB.
+const CONNECTION_PRAGMAS_SQL = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -16384;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA journal_size_limit = 4194304;`;
+
 export class UnsupportedSchemaVersionError extends Error {
   constructor(schemaVersion: number) {
     super(
@@ -48,9 +57,7 @@ export async function initializeDatabase(
     if (schemaVersion > MIGRATIONS.length) {
       throw new UnsupportedSchemaVersionError(schemaVersion);
     }
-    await database.executeScript(
-      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;',
-    );
+    await database.executeScript(CONNECTION_PRAGMAS_SQL);
     await applyMigrations(database, schemaVersion);
     return database;
   } catch (error) {

@@ -6,6 +6,12 @@ interface SchemaObject {
   sql: string;
 }
 
+/** Does the work of the insertEntryTags trigger for all entries, in key order. */
+const INSERT_ALL_ENTRY_TAGS_SQL = `
+  INSERT INTO entryTags (cardId, occurredAt, entryId)
+  SELECT value, occurredAt, entries.id FROM entries, json_each(tagIds)
+  ORDER BY value, occurredAt, entries.id`;
+
 function joinStatements(objects: readonly SchemaObject[]): string {
   return objects.map(({ sql }) => `${sql};`).join('\n');
 }
@@ -13,7 +19,8 @@ function joinStatements(objects: readonly SchemaObject[]): string {
 /**
  * Empties every table, then calls insertRows. It drops and recreates the
  * tables, because DELETE runs triggers and foreign key actions for each row,
- * and it builds the indexes last, because one sort beats random insertions.
+ * and it creates the indexes and triggers last, because one sort is faster
+ * than an insertion at a random position for each row.
  */
 export async function replaceTables(
   transaction: SqlExecutor,
@@ -23,17 +30,14 @@ export async function replaceTables(
     `SELECT type, name, sql FROM sqlite_schema
      WHERE name NOT GLOB 'sqlite_*' ORDER BY rowid`,
   );
+  const tables = objects.filter(({ type }) => type === 'table');
   // Children first: dropping a table that is still referenced deletes row by row.
-  const dropStatements = objects
-    .filter(({ type }) => type === 'table')
-    .map(({ name }) => `DROP TABLE ${name};`)
-    .reverse();
+  const dropStatements = tables.map(({ name }) => `DROP TABLE ${name};`).reverse();
   await transaction.executeScript(dropStatements.join('\n'));
-  await transaction.executeScript(
-    joinStatements(objects.filter(({ type }) => type !== 'index')),
-  );
+  await transaction.executeScript(joinStatements(tables));
   await insertRows?.();
+  await transaction.executeScript(INSERT_ALL_ENTRY_TAGS_SQL);
   await transaction.executeScript(
-    joinStatements(objects.filter(({ type }) => type === 'index')),
+    joinStatements(objects.filter(({ type }) => type !== 'table')),
   );
 }
