@@ -32,7 +32,9 @@ export async function replaceTables(
   );
   const tables = objects.filter(({ type }) => type === 'table');
   // Children first: dropping a table that is still referenced deletes row by row.
-  const dropStatements = tables.map(({ name }) => `DROP TABLE ${name};`).reverse();
+  const dropStatements = tables
+    .map(({ name }) => `DROP TABLE ${name};`)
+    .reverse();
   await transaction.executeScript(dropStatements.join('\n'));
   await transaction.executeScript(joinStatements(tables));
   await insertRows?.();

@@ -23,9 +23,7 @@ import { InvalidBackupError } from './InvalidBackupError';
 import { createProgressCounter, ignoreProgress, mapBatches } from './progress';
 
 const appSchema = v.object({ app: v.literal(BACKUP_APP_ID) });
-const versionSchema = v.object({
-  schemaVersion: v.literal(BACKUP_SCHEMA_VERSION),
-});
+const versionSchema = v.object({ schemaVersion: v.number() });
 
 /** Leaves the records unvalidated, so that parseBackup can validate them in batches. */
 const envelopeSchema = v.object({
@@ -52,7 +50,7 @@ function parseJson(text: string): unknown {
 function parseRecord<Schema extends v.GenericSchema>(
   schema: Schema,
   input: unknown,
-  getRecordName: () => string,
+  getRecordName: () => string = () => 'The file',
 ): v.InferOutput<Schema> {
   const result = v.safeParse(schema, input, {
     abortEarly: true,
@@ -78,10 +76,12 @@ export async function parseBackup(
   if (!v.is(appSchema, json)) {
     throw new InvalidBackupError('unknownFormat');
   }
-  if (!v.is(versionSchema, json)) {
+  if (
+    parseRecord(versionSchema, json).schemaVersion !== BACKUP_SCHEMA_VERSION
+  ) {
     throw new InvalidBackupError('unknownVersion');
   }
-  const envelope = parseRecord(envelopeSchema, json, () => 'The file');
+  const envelope = parseRecord(envelopeSchema, json);
   const advanceProgress = createProgressCounter(
     countRecords(envelope),
     onProgress,
