@@ -1,5 +1,3 @@
-import type * as v from 'valibot';
-
 import { replaceLineBreaks, sanitizeText } from '../text/sanitizeText';
 import { capitalizeText, joinParts } from '../text/textFormat';
 import { truncateText } from '../text/textLength';
@@ -32,27 +30,6 @@ const FIELD_LABELS = new Map([
   ['updatedAt', 'last edit date'],
   ['wornOn', 'date'],
 ]);
-
-/** By valibot issue type. */
-const ISSUE_MESSAGES = new Map([
-  ['array', 'It should be a list.'],
-  ['boolean', 'It should be true or false.'],
-  ['integer', 'It should be a whole number.'],
-  ['max_value', 'It is too high.'],
-  ['min_value', 'It is too low.'],
-  ['number', 'It should be a number.'],
-  ['object', 'Its details are missing.'],
-  ['picklist', 'It is not one of the choices in Redolent.'],
-  ['string', 'It should be text.'],
-]);
-
-/** Replaces valibot's default message, for a schema that has none of its own. */
-export function getIssueMessage({ type, input }: v.BaseIssue<unknown>): string {
-  if (input === undefined || input === null) {
-    return 'It is missing.';
-  }
-  return ISSUE_MESSAGES.get(type) ?? 'Redolent cannot use it.';
-}
 
 function quoteValue(value: unknown): string | null {
   if (typeof value !== 'string' && typeof value !== 'number') {

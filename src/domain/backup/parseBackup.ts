@@ -14,12 +14,9 @@ import {
   type UserData,
 } from './backup';
 import { checkIntegrity } from './checkIntegrity';
-import {
-  createFieldError,
-  formatRecordName,
-  getIssueMessage,
-} from './fieldErrors';
+import { createFieldError, formatRecordName } from './fieldErrors';
 import { InvalidBackupError } from './InvalidBackupError';
+import { getDefaultMessage, getImportMessage } from './issueMessages';
 import { createProgressCounter, ignoreProgress, mapBatches } from './progress';
 
 const appSchema = v.object({ app: v.literal(BACKUP_APP_ID) });
@@ -54,7 +51,7 @@ function parseRecord<Schema extends v.GenericSchema>(
 ): v.InferOutput<Schema> {
   const result = v.safeParse(schema, input, {
     abortEarly: true,
-    message: getIssueMessage,
+    message: getDefaultMessage,
   });
   if (result.success) {
     return result.output;
@@ -63,7 +60,7 @@ function parseRecord<Schema extends v.GenericSchema>(
   throw createFieldError(getRecordName(), {
     pathKeys: issue.path?.map(({ key }) => key) ?? [],
     value: issue.input,
-    message: issue.message,
+    message: getImportMessage(issue),
   });
 }
 

@@ -148,7 +148,17 @@ describe('an invalid file', () => {
     [
       'entries.1.occurredAt',
       '2026-02-30T07:30Z',
-      'Entry 2 (“Wet slate”) has a problem with its date (“2026-02-30T07:30Z”). This is not a real date and time.',
+      'Entry 2 (“Wet slate”) has a problem with its date (“2026-02-30T07:30Z”). It should be a real date and time, written like 2027-01-09T10:15:00+00:00.',
+    ],
+    [
+      'wears.0.wornOn',
+      '14/10/2024',
+      'Wear 1 has a problem with its date (“14/10/2024”). It should be a real date, written like 2027-01-09.',
+    ],
+    [
+      'entryComments.0.text',
+      ' ',
+      'Added line 1 has a problem with its text. It is empty.',
     ],
     [
       'entries.1.emotion',
