@@ -34,6 +34,7 @@ test('keeps a tile in position when its wear is logged', async ({
   const expectedBox = await app.getButton(`Wore today: ${name}`).boundingBox();
 
   await app.pressButton(`Wore today: ${name}`);
+  await app.getButton(`${name}, Worn today`).waitFor();
 
   expect(await app.getButton(`Worn today: ${name}`).boundingBox()).toEqual(
     expectedBox,

@@ -145,6 +145,24 @@ describe('logging a wear', () => {
     expect(screen.getByText('Worn today')).toBeOnTheScreen();
   });
 
+  it('unchecks the button after Undo', async () => {
+    await renderBottleList({ bottles: [amber] });
+    await pressButton('Wore today: Amber');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Wore today')).toBeOnTheScreen();
+  });
+
+  it('unchecks the button after a failed write', async () => {
+    const { connection } = await renderBottleList({ bottles: [amber] });
+    connection.setFailurePredicate((sql) => sql.includes('INSERT'));
+
+    await pressButton('Wore today: Amber');
+
+    expect(screen.getByText('Wore today')).toBeOnTheScreen();
+  });
+
   it('offers Retry after a failed write', async () => {
     const { connection, database } = await renderBottleList({
       bottles: [amber],

@@ -4,10 +4,11 @@ import type { Bottle } from '../../../domain/bottles/bottle';
 import { formatShortName } from '../../../domain/bottles/bottleFormat';
 import { getCurrentDate } from '../../../services/clock';
 import { triggerHaptic, useAsyncAction } from '../../../shared';
+import type { AsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useAppStore, useDependencies } from '../../../store/StoreContext';
 
-/** Returns a handler that logs today's wear of a bottle. A repeated call only offers Undo again. */
-export function useWearLogging(): (bottle: Bottle) => void {
+/** Returns the action that logs today's wear of a bottle. A repeated run only offers Undo again. */
+export function useWearLogging(): AsyncAction<[Bottle]> {
   const { clock } = useDependencies();
   const logWear = useAppStore((state) => state.logWear);
   const deleteWearsOnDate = useAppStore((state) => state.deleteWearsOnDate);
@@ -15,7 +16,7 @@ export function useWearLogging(): (bottle: Bottle) => void {
   const showSnackbar = useAppStore((state) => state.showSnackbar);
   const undoAction = useAsyncAction(deleteWearsOnDate);
 
-  const logAction = useAsyncAction(async (bottle: Bottle) => {
+  return useAsyncAction(async (bottle: Bottle) => {
     const wornOn = getCurrentDate(clock);
     await logWear({ id: randomUUID(), bottleId: bottle.id, wornOn });
     // If the store's today lags behind the clock, the new wear counts as a future one.
@@ -26,5 +27,4 @@ export function useWearLogging(): (bottle: Bottle) => void {
       onPress: () => undoAction.run(bottle.id, wornOn),
     });
   });
-  return logAction.run;
 }

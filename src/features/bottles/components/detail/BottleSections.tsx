@@ -17,7 +17,6 @@ import {
 } from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
 import { SCREEN_MARGIN, SPACING } from '../../../../theme';
-import { useWearLogging } from '../../hooks/useWearLogging';
 import { WearButton } from '../wears/WearButton';
 import { ArchiveNotice } from './ArchiveNotice';
 import { RecentWears } from './RecentWears';
@@ -38,7 +37,6 @@ export function BottleSections({
 }: BottleSectionsProps): ReactNode {
   const insets = useSafeAreaInsets();
   const today = useAppStore((state) => state.today);
-  const logTodayWear = useWearLogging();
   const wearsQuery = combineQueries(
     useQuery('wears', getWearHistory, bottle.id),
     useQuery('wears', listWears, bottle.id, RECENT_WEAR_RANGE),
@@ -79,10 +77,9 @@ export function BottleSections({
             {bottle.archivedAt === null && (
               <View style={[styles.actionBar, { marginBottom: insets.bottom }]}>
                 <WearButton
-                  bottleName={bottle.name}
+                  bottle={bottle}
                   size="large"
                   isWornToday={stats.lastWornOn === today}
-                  onPress={() => logTodayWear(bottle)}
                 />
               </View>
             )}

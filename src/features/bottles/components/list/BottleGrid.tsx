@@ -18,7 +18,6 @@ import { SectionHeader, useHasSideRail } from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
 import { FAB_CLEARANCE, SCREEN_MARGIN, SPACING } from '../../../../theme';
 import { useLayoutSnapshot } from '../../hooks/useLayoutSnapshot';
-import { useWearLogging } from '../../hooks/useWearLogging';
 import { BottleTile } from './BottleTile';
 import { buildGridRows, type GridRow } from './buildGridRows';
 import { InactiveBottles } from './InactiveBottles';
@@ -51,7 +50,6 @@ export function BottleGrid({
 }: BottleGridProps): ReactNode {
   const today = useAppStore((state) => state.today);
   const columnCount = useColumnCount();
-  const logTodayWear = useWearLogging();
   const { layoutSummaries, freezeLayout } = useLayoutSnapshot(
     summaries,
     JSON.stringify([filter, order, today]),
@@ -70,11 +68,6 @@ export function BottleGrid({
   );
   const inactiveBottles = listInactiveBottles(bottles, layoutSummaries, today);
   const rows = buildGridRows({ bottles, inactiveBottles, filter, columnCount });
-
-  function handleWearPress(bottle: Bottle): void {
-    freezeLayout();
-    logTodayWear(bottle);
-  }
 
   function renderRow({ item: row }: { item: GridRow }): ReactElement {
     if (row.type === 'heading') {
@@ -105,7 +98,7 @@ export function BottleGrid({
               bottle={bottle}
               summary={summaries.get(bottle.id)}
               order={order}
-              onWearPress={handleWearPress}
+              onWearPress={freezeLayout}
             />
           </View>
         ))}

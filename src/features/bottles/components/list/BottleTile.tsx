@@ -27,7 +27,7 @@ interface BottleTileProps {
   summary: WearSummary | undefined;
   /** Selects the caption, so that a sorted grid shows its sort key. */
   order: BottleOrder;
-  onWearPress: (bottle: Bottle) => void;
+  onWearPress: () => void;
 }
 
 export function BottleTile({
@@ -79,10 +79,10 @@ export function BottleTile({
       {bottle.archivedAt === null && (
         <View style={styles.action}>
           <WearButton
-            bottleName={bottle.name}
+            bottle={bottle}
             size="small"
             isWornToday={summary?.lastWornOn === today}
-            onPress={() => onWearPress(bottle)}
+            onPress={onWearPress}
           />
         </View>
       )}

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import type { Bottle } from '../../../../domain/bottles/bottle';
 import { AppIcon, AppPressable, AppText } from '../../../../shared';
 import {
   ANIMATION_DURATION_MS,
@@ -11,44 +12,59 @@ import {
   RADIUS,
   SPACING,
 } from '../../../../theme';
+import { useWearLogging } from '../../hooks/useWearLogging';
 
 const CHECK_ANIMATION = ZoomIn.duration(ANIMATION_DURATION_MS);
 
 interface WearButtonProps {
-  bottleName: string;
+  bottle: Bottle;
   size: 'small' | 'large';
   isWornToday: boolean;
-  onPress: () => void;
+  /** Called before the wear is logged. */
+  onPress?: () => void;
 }
 
-/** Used instead of AppButton, because every tile mounts one and Paper's Button is slow to mount. */
+/** Logs today's wear. Every tile mounts one, so it avoids Paper's Button, which is slow to mount. */
 export function WearButton({
-  bottleName,
+  bottle,
   size,
   isWornToday,
   onPress,
 }: WearButtonProps): ReactNode {
   const { colors } = useTheme();
-  const label = isWornToday ? 'Worn today' : 'Wore today';
-  const backgroundColor = isWornToday
-    ? colors.primary
-    : colors.primaryContainer;
+  const logAction = useWearLogging();
+  // Shows the checked state from the press until isWornToday confirms it or the write fails.
+  const [pendingBottleId, setPendingBottleId] = useState<string | null>(null);
+  const isPending =
+    pendingBottleId === bottle.id && !isWornToday && !logAction.hasFailed;
+  if (pendingBottleId !== null && !isPending) {
+    setPendingBottleId(null);
+  }
+  const isChecked = isWornToday || isPending;
+  const label = isChecked ? 'Worn today' : 'Wore today';
+  const backgroundColor = isChecked ? colors.primary : colors.primaryContainer;
+
+  function handlePress(): void {
+    onPress?.();
+    setPendingBottleId(bottle.id);
+    logAction.run(bottle);
+  }
 
   return (
     <AppPressable
-      accessibilityLabel={`${label}: ${bottleName}`}
-      onPress={onPress}
+      accessibilityLabel={`${label}: ${bottle.name}`}
+      onPress={handlePress}
       style={styles.touchTarget}
     >
       <View style={[styles.pill, styles[size], { backgroundColor }]}>
-        {isWornToday && (
+        {isChecked && (
           <Animated.View entering={CHECK_ANIMATION}>
             <AppIcon name="check" size={16} color={colors.onPrimary} />
           </Animated.View>
         )}
         <AppText
           variant={size === 'large' ? 'rowTitle' : 'button'}
-          color={isWornToday ? 'onPrimary' : 'primary'}
+          color={isChecked ? 'onPrimary' : 'primary'}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           numberOfLines={1}
         >
