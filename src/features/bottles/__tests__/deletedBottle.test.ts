@@ -1,4 +1,5 @@
 import { createFakeClock } from '../../../../dev/fakes/createFakeClock';
+import { createFakeFileService } from '../../../../dev/fakes/createFakeFileService';
 import { buildBottle } from '../../../../test/support/builders/buildBottle';
 import { buildEntry } from '../../../../test/support/builders/buildEntry';
 import { openTestDatabase } from '../../../../test/support/sqliteConnection';
@@ -21,6 +22,7 @@ async function createStoreWithBottle() {
   const { getState } = await createAppStore({
     database,
     clock: createFakeClock(NOW, 'Europe/London'),
+    fileService: createFakeFileService(),
     getRegionalSettings: () => ({}),
   });
   await getState().saveBottle(bottle);
