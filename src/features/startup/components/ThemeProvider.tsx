@@ -2,7 +2,10 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import {
+  PaperProvider,
+  ThemeProvider as PaperThemeProvider,
+} from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppIcon } from '../../../shared';
@@ -21,7 +24,6 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactNode {
   const baseTheme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
-  // Paper stops following Reduce Motion once it is given a theme.
   const isMotionReduced = useReducedMotion();
   const theme = { ...baseTheme, animation: { scale: isMotionReduced ? 0 : 1 } };
 
@@ -32,7 +34,8 @@ export function ThemeProvider({
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <StatusBar style="auto" />
-      {children}
+      {/* PaperProvider resets the animation scale of a custom theme to 1. */}
+      <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>
     </PaperProvider>
   );
 }
