@@ -24,6 +24,7 @@ import {
   SPACING,
 } from '../../../theme';
 import { CardRow } from '../components/browse/CardRow';
+import { useHeaderTitle } from '../hooks/useHeaderTitle';
 
 export function FamilyDetailScreen({
   route,
@@ -32,6 +33,8 @@ export function FamilyDetailScreen({
   const { colors } = useTheme();
   const bottomPadding = useBottomPadding();
   const firstUseQuery = useFirstUseDates();
+  const { name } = getFamily(familyId);
+  const { headerTitle, onScroll } = useHeaderTitle(name);
   const color = FAMILY_COLORS[familyId];
   const { backgroundColor } = getTintStyle(colors, color);
   const cards = listFamilyCards(familyId);
@@ -39,14 +42,21 @@ export function FamilyDetailScreen({
     firstUseQuery.data && countUsedCards(cards, firstUseQuery.data);
 
   return (
-    <Screen headerColor={backgroundColor} header={<StackHeader />}>
-      <ScrollView contentContainerStyle={bottomPadding}>
+    <Screen
+      headerColor={backgroundColor}
+      header={<StackHeader title={headerTitle} />}
+    >
+      <ScrollView
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={bottomPadding}
+      >
         <HeroPanel
           backgroundColor={backgroundColor}
           art={<BandArt seed={familyId} colors={[color]} height={72} />}
         >
           <AppText role="heading" variant="screenTitle">
-            {getFamily(familyId).name}
+            {name}
           </AppText>
           <RatioBar
             ratio={(usedCount ?? 0) / cards.length}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import type { LexiconCard } from '../../../../domain/lexicon/lexicon';
-import { AppIcon, ListRow } from '../../../../shared';
+import { AppIcon, AppText, ListRow } from '../../../../shared';
 import { useOpenCard } from '../../../../shared/lexicon/useOpenCard';
 
 interface CardRowProps {
@@ -11,8 +12,19 @@ interface CardRowProps {
   leading?: ReactNode;
 }
 
-export function CardRow({ card, isUsed, leading }: CardRowProps): ReactNode {
+function UsedIndicator(): ReactNode {
   const { colors } = useTheme();
+  return (
+    <View style={styles.indicator}>
+      <AppIcon name="check" size={18} color={colors.primary} />
+      <AppText variant="label" color="primary">
+        Used
+      </AppText>
+    </View>
+  );
+}
+
+export function CardRow({ card, isUsed, leading }: CardRowProps): ReactNode {
   const openCard = useOpenCard();
   return (
     <ListRow
@@ -22,12 +34,10 @@ export function CardRow({ card, isUsed, leading }: CardRowProps): ReactNode {
       subtitle={card.definition}
       subtitleLineCount={2}
       leading={leading}
-      trailing={
-        isUsed ? (
-          <AppIcon name="check-circle" color={colors.primary} />
-        ) : undefined
-      }
+      trailing={isUsed ? <UsedIndicator /> : undefined}
       onPress={() => openCard(card.id)}
     />
   );
 }
+
+const styles = StyleSheet.create({ indicator: { alignItems: 'center' } });

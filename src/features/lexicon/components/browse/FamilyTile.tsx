@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import {
   countUsedCards,
@@ -18,10 +19,12 @@ import {
   useHasSideRail,
 } from '../../../../shared';
 import { RatioBar } from '../../../../shared/charts/RatioBar';
-import { FAMILY_COLORS, SPACING } from '../../../../theme';
+import { FAMILY_COLORS, mixColors, SPACING } from '../../../../theme';
 
 /** These give two columns, or three beside the side rail. Large text scales them, which gives fewer. */
 const MIN_TILE_WIDTHS = { compact: 136, wide: 152 };
+/** Lighter than a Card's own tint, so that the icon tile contrasts with it. */
+const TINT_RATIO = 0.09;
 
 interface FamilyTileProps {
   family: Family;
@@ -32,6 +35,7 @@ export function FamilyTile({
   family,
   firstUseDates,
 }: FamilyTileProps): ReactNode {
+  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { fontScale } = useWindowDimensions();
   const minWidth = MIN_TILE_WIDTHS[useHasSideRail() ? 'wide' : 'compact'];
@@ -46,7 +50,13 @@ export function FamilyTile({
       onPress={() =>
         navigation.navigate('FamilyDetail', { familyId: family.id })
       }
-      style={[styles.tile, { flexBasis: minWidth * Math.max(1, fontScale) }]}
+      style={[
+        styles.tile,
+        {
+          flexBasis: minWidth * Math.max(1, fontScale),
+          backgroundColor: mixColors(colors.surface, color, TINT_RATIO),
+        },
+      ]}
     >
       <View style={styles.artRow}>
         <FamilyIconTile familyId={family.id} />

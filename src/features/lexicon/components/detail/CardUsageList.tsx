@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { listCardUsages } from '../../../../db/queries/cardUsages';
 import type { LexiconCard } from '../../../../domain/lexicon/lexicon';
@@ -21,13 +21,17 @@ import { BottleRow } from '../../../bottles';
 import { buildUsageRows, type UsageRow } from './buildUsageRows';
 import { NoCardUsages } from './NoCardUsages';
 
-interface CardUsageListProps {
+interface CardUsageListProps extends Pick<ScrollViewProps, 'onScroll'> {
   card: LexiconCard;
   /** Scrolls with the list, above its heading. */
   header: ReactNode;
 }
 
-export function CardUsageList({ card, header }: CardUsageListProps): ReactNode {
+export function CardUsageList({
+  card,
+  header,
+  onScroll,
+}: CardUsageListProps): ReactNode {
   const navigation = useAppNavigation();
   const bottomPadding = useBottomPadding();
   const [areBottlesExpanded, setAreBottlesExpanded] = useState(false);
@@ -76,6 +80,7 @@ export function CardUsageList({ card, header }: CardUsageListProps): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={entriesQuery.loadNextPage}
       onEndReachedThreshold={2}
+      onScroll={onScroll}
       ListHeaderComponent={
         <>
           {header}

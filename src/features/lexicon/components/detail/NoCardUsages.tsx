@@ -41,7 +41,7 @@ export function NoCardUsages({ familyId }: { familyId: FamilyId }): ReactNode {
         </IllustrationFrame>
       }
       title="A word still waiting"
-      message="Add it to a smell or a bottle, and you will find them here."
+      message="The smells and bottles that you describe with it will gather here."
     />
   );
 }
