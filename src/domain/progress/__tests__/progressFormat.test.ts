@@ -1,0 +1,20 @@
+import { formatCompactDate, formatDuration } from '../progressFormat';
+
+it.each([
+  [45, '45 s'],
+  [59.6, '1 min'],
+  [200, '3 min 20 s'],
+  [3600, '1 h'],
+  [3930, '1 h 5 min'],
+  [104_400, '1 day 5 h'],
+  [172_800, '2 days'],
+])('formats %d seconds as %s', (seconds, expectedText) => {
+  expect(formatDuration(seconds * 1000)).toBe(expectedText);
+});
+
+it.each([
+  ['2027-01-09', '9 Jan'],
+  ['2026-12-31', '31 Dec 2026'],
+])('formats %s as %s in 2027', (date, expectedText) => {
+  expect(formatCompactDate(date, '2027-10-14')).toBe(expectedText);
+});

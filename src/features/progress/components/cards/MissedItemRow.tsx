@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { formatCount } from '../../../../domain/text/textFormat';
+import { findItemCard } from '../../../../domain/training/findItemCard';
+import type { MissedItem } from '../../../../domain/training/missedItems';
+import { AppText, FamilyIconTile, IconTile, ListRow } from '../../../../shared';
+import { useOpenCard } from '../../../../shared/lexicon/useOpenCard';
+import { COMPACT_MAX_FONT_SCALE } from '../../../../theme';
+
+function formatWrongAnswer({ missCount, mistakenFor }: MissedItem): string {
+  if (mistakenFor === null) {
+    return 'You could not tell';
+  }
+  return `${missCount === 1 ? 'Taken' : 'Mostly taken'} for ${mistakenFor}`;
+}
+
+/** Opens the item's lexicon card, if it has one. */
+export function MissedItemRow({
+  missedItem,
+}: {
+  missedItem: MissedItem;
+}): ReactNode {
+  const openCard = useOpenCard();
+  const card = findItemCard(missedItem.itemName);
+  return (
+    <ListRow
+      title={missedItem.itemName}
+      subtitle={formatWrongAnswer(missedItem)}
+      leading={
+        card ? (
+          <FamilyIconTile familyId={card.familyId} />
+        ) : (
+          <IconTile icon="scent" />
+        )
+      }
+      trailing={
+        <AppText
+          variant="label"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {formatCount(missedItem.missCount, 'miss', 'misses')}
+        </AppText>
+      }
+      onPress={card ? () => openCard(card.id) : undefined}
+    />
+  );
+}
