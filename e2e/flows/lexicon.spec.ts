@@ -43,9 +43,13 @@ test('loads further pages while the uses of a card scroll', async ({
   page,
 }) => {
   await app.launchApp();
-  await page.evaluate(() =>
-    window.preview.loadGeneratedData({ seed: 'uses', entryCount: 20_000 }),
-  );
+  await page.evaluate(async () => {
+    await window.preview.loadGeneratedData({ seed: 'paging', entryCount: 150 });
+    const database = await window.preview.services.openDatabase();
+    await database.executeStatement('UPDATE entries SET tagIds = ?', [
+      '["bergamot"]',
+    ]);
+  });
   await page.getByTestId('entry-card').first().waitFor();
   await app.openTab('Lexicon');
   await app.pressButton(/^Citrus/);

@@ -47,6 +47,15 @@ it('shows a bottle without scrolling when the card has 1,000 entries', async () 
   expect(screen.getByRole('button', { name: /Fig Season/ })).toBeOnTheScreen();
 });
 
+it('opens a bottle', async () => {
+  await renderWithUsages({ bottleCount: 1 });
+  await openCard('Quince');
+
+  await pressButton(/Fig Season/);
+
+  expect(screen.getByRole('heading', { name: 'Fig Season' })).toBeOnTheScreen();
+});
+
 it('shows three bottles until the list is expanded', async () => {
   await renderWithUsages({ bottleCount: 5 });
 
