@@ -33,7 +33,3 @@ export function formatCompactDate(
     ? formatDayMonth(date)
     : formatShortDate(date);
 }
-
-export function formatPercent(ratio: number): string {
-  return `${Math.round(ratio * 100)}%`;
-}

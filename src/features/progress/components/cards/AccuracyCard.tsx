@@ -2,13 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { formatPercentage } from '../../../../domain/bottles/wearFormat';
 import { formatShortDate } from '../../../../domain/calendar/dateFormat';
 import { getItemAt } from '../../../../domain/collections/arrays';
 import { calculatePooledAccuracy } from '../../../../domain/progress/accuracyTrend';
-import {
-  formatCompactDate,
-  formatPercent,
-} from '../../../../domain/progress/progressFormat';
+import { formatCompactDate } from '../../../../domain/progress/progressFormat';
 import type { RunScore } from '../../../../domain/progress/scoredRuns';
 import { formatCount } from '../../../../domain/text/textFormat';
 import { calculateAccuracy } from '../../../../domain/training/accuracy';
@@ -27,9 +25,9 @@ export function AccuracyCard({
   const lastIndex = runScores.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(lastIndex);
   const runScore = getItemAt(runScores, selectedIndex);
-  const accuracyText = formatPercent(calculateAccuracy(runScore));
+  const accuracyText = formatPercentage(calculateAccuracy(runScore));
   const scoreText = `${runScore.hitCount} of ${runScore.roundCount}`;
-  const overallText = formatPercent(calculatePooledAccuracy(runScores));
+  const overallText = formatPercentage(calculatePooledAccuracy(runScores));
 
   return (
     <Card testID="accuracy-card" style={styles.card}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { formatPercent } from '../../../../domain/progress/progressFormat';
+import { formatPercentage } from '../../../../domain/bottles/wearFormat';
 import type { ShelfScore } from '../../../../domain/progress/shelfScores';
 import { calculateAccuracy } from '../../../../domain/training/accuracy';
 import { findItemCard } from '../../../../domain/training/findItemCard';
@@ -27,7 +27,7 @@ export function ShelfAccuracyRow({
   return (
     <View
       accessible
-      accessibilityLabel={`${shelf.name}, ${formatPercent(accuracy)}, ${hitCount} of ${roundCount}`}
+      accessibilityLabel={`${shelf.name}, ${formatPercentage(accuracy)}, ${hitCount} of ${roundCount}`}
       style={styles.row}
     >
       <AppText style={[styles.name, { width: NAME_WIDTH * fontScale }]}>
@@ -37,7 +37,7 @@ export function ShelfAccuracyRow({
         <RatioBar
           ratio={accuracy}
           color={firstCard ? FAMILY_COLORS[firstCard.familyId] : colors.primary}
-          label={formatPercent(accuracy)}
+          label={formatPercentage(accuracy)}
         />
       </View>
     </View>

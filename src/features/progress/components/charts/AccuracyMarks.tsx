@@ -3,8 +3,8 @@ import { useTheme } from 'react-native-paper';
 import { G, Path, Text } from 'react-native-svg';
 
 import type { Point } from '../../../../domain/art/polarGeometry';
+import { formatPercentage } from '../../../../domain/bottles/wearFormat';
 import type { AccuracyTrend } from '../../../../domain/progress/accuracyTrend';
-import { formatPercent } from '../../../../domain/progress/progressFormat';
 import {
   calculateAccuracy,
   type Score,
@@ -60,7 +60,7 @@ export function AccuracyMarks({
               fontFamily={FONT_FAMILIES.regular}
               fontSize={11}
             >
-              {formatPercent(accuracy)}
+              {formatPercentage(accuracy)}
             </Text>
             <Path
               d={`M${x} ${y}H${area.right}`}
