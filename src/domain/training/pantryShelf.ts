@@ -6,6 +6,7 @@ import { createRequiredTextSchema } from '../validation/fieldSchemas';
 import { removeDuplicateItems } from './itemNames';
 
 export const SHELF_COUNT = 8;
+export const MIN_JAR_COUNT = 4;
 export const MAX_SHELF_ITEM_COUNT = 8;
 export const PANTRY_NAME_MAX_LENGTH = 40;
 
@@ -56,6 +57,16 @@ export function getPantryShelf(
   shelfId: number,
 ): PantryShelf {
   return getItemAt(listPantryShelves(storedShelves), shelfId - 1);
+}
+
+/** Returns the shelves that have at least jarCount items, in id order. */
+export function listStockedShelves(
+  storedShelves: readonly PantryShelf[],
+  jarCount: number,
+): PantryShelf[] {
+  return listPantryShelves(storedShelves).filter(
+    (shelf) => shelf.items.length >= jarCount,
+  );
 }
 
 export function listSuggestedItems(shelfId: number): string[] {
