@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  installFakeTimers,
+  pressButtons,
+  recordMiss,
+  renderRunner,
+} from '../../../../test/support/trainingActions';
+
+installFakeTimers();
+
+async function finishBlindRun() {
+  await renderRunner({ hitCount: 3 });
+  await recordMiss('Lemon', 'Mint');
+  await pressButtons('Finish');
+}
+
+it.each([
+  ['the score', '3 of 4 named'],
+  ['each round', 'Round 4 · Miss, you said Lemon'],
+  ['what an item was mistaken for', '1 miss · taken for Lemon'],
+])('shows %s', async (_description, expectedText) => {
+  await finishBlindRun();
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it('opens the session that the run unlocked', async () => {
+  await finishBlindRun();
+
+  await pressButtons(/Now unlocked: Back in the mix/, 'Begin');
+
+  expect(screen.getByText('Round 1 of 6')).toBeVisible();
+});
+
+it('returns to an updated Train tab', async () => {
+  await finishBlindRun();
+
+  await pressButtons('Back to Train');
+
+  expect(screen.getByText('1 of 38 sessions done')).toBeVisible();
+});
+
+it('shows no score for an attention run', async () => {
+  await renderRunner({ sessionDefId: 'foundations-01' });
+
+  await pressButtons('Hit', 'Miss', 'Finish');
+
+  expect(screen.getByText('No score for this one')).toBeVisible();
+});

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { IconTile } from '../../../shared';
+import { getItemAccent } from './getItemAccent';
+
+export function ItemIconTile({ itemName }: { itemName: string }): ReactNode {
+  const { icon, color } = getItemAccent(itemName);
+  return <IconTile icon={icon} accentColor={color} />;
+}
