@@ -45,6 +45,7 @@ test('fits eight answers, Hit and Miss on a 320 × 568 screen', async ({
   );
   await app.openTab('Train');
   await app.pressButton(/^The full shelf/);
+  await app.pressButton('I understand');
   await app.pressButton('Begin');
 
   const answers = page.getByRole('radio');

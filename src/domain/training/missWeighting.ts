@@ -22,13 +22,13 @@ export function listRecentRounds(
   today: CalendarDate,
 ): Round[] {
   const startDate = addDays(today, 1 - MISS_WINDOW_DAY_COUNT);
+  function isRecent(round: Round): boolean {
+    const date = getLocalDate(round.recalledAt);
+    return date >= startDate && date <= today;
+  }
   return runs
     .filter((run) => run.status !== 'abandoned')
-    .flatMap(listScoredRounds)
-    .filter((round) => {
-      const date = getLocalDate(round.recalledAt);
-      return date >= startDate && date <= today;
-    });
+    .flatMap((run) => listScoredRounds(run).filter(isRecent));
 }
 
 function summarizeShelfRounds(

@@ -1,8 +1,11 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const SHORT_WINDOW_HEIGHT = 700;
+const MIN_REGULAR_LAYOUT_HEIGHT = 740;
 
 /** Returns true when a round needs its compact layout to show eight answers without scrolling. */
 export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return height - insets.top - insets.bottom < MIN_REGULAR_LAYOUT_HEIGHT;
 }

@@ -31,6 +31,11 @@ export function SessionListScreen(): ReactNode {
 
   const states = listSessionStates(runs);
   const activeRun = findActiveRun(runs);
+  const recommendation = getTrainingRecommendation(runs, storedShelves, today);
+  const isActiveRunRecommended =
+    recommendation.reason !== 'misses' &&
+    recommendation.session.activeRun === activeRun;
+
   const [selectedTrack, setSelectedTrack] = useState<Track | null>(null);
   const latestRun = activeRun ?? runs.at(-1);
   const track =
@@ -49,10 +54,10 @@ export function SessionListScreen(): ReactNode {
       }
     >
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        <RecommendationCard
-          recommendation={getTrainingRecommendation(runs, storedShelves, today)}
-        />
-        {activeRun && <ActiveRunCard run={activeRun} />}
+        <RecommendationCard recommendation={recommendation} />
+        {activeRun && !isActiveRunRecommended && (
+          <ActiveRunCard run={activeRun} />
+        )}
         <TrackTabs
           states={states}
           selectedTrack={track}

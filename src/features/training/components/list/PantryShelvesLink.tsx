@@ -22,7 +22,7 @@ export function PantryShelvesLink(): ReactNode {
             ? 'Stock one with four things from your kitchen'
             : `${readyCount} of ${SHELF_COUNT} ready to train`
         }
-        leading={<StatusBadge tone="success" content="cupboard-outline" />}
+        leading={<StatusBadge tone="success" content="basket-outline" />}
         onPress={() => navigation.navigate('PantryShelfList')}
       />
     </RowGroup>

@@ -5,7 +5,10 @@ import { MISS_WINDOW_DAY_COUNT } from '../../../../domain/training/missWeighting
 import { MIN_JAR_COUNT } from '../../../../domain/training/pantryShelf';
 import type { TrainingRecommendation } from '../../../../domain/training/recommendation';
 import { FOUNDATIONS_ITEMS } from '../../../../domain/training/sessionDefinitions';
-import { TRACK_LABELS } from '../../../../domain/training/trainingFormat';
+import {
+  formatRunProgress,
+  TRACK_LABELS,
+} from '../../../../domain/training/trainingFormat';
 import {
   AppButton,
   AppText,
@@ -22,34 +25,43 @@ interface RecommendationText {
   title: string;
   reason: string;
   actionLabel: string;
+  accessibilityLabel?: string;
 }
 
 function formatRecommendation(
   recommendation: TrainingRecommendation,
 ): RecommendationText {
-  const { definition, activeRun } = recommendation.session;
-  switch (recommendation.reason) {
-    case 'misses': {
-      const { shelf, misses } = recommendation;
-      return {
-        title: shelf.name,
-        reason: `Shelf ${shelf.id} · missed ${misses.missCount} of ${misses.attemptCount} in the last ${MISS_WINDOW_DAY_COUNT} days`,
-        actionLabel: 'Train this shelf',
-      };
-    }
-    case 'nextSession':
-      return {
-        title: definition.title,
-        reason: `${definition.index === 1 ? 'First' : 'Next'} in ${TRACK_LABELS[definition.track]} · ${definition.maxMinutes} min`,
-        actionLabel: activeRun ? 'Carry on' : 'Start this session',
-      };
-    case 'replay':
-      return {
-        title: definition.title,
-        reason: 'Every session is done. This one is worth another go.',
-        actionLabel: activeRun ? 'Carry on' : 'Try it again',
-      };
+  if (recommendation.reason === 'misses') {
+    const { shelf, misses } = recommendation;
+    return {
+      title: shelf.name,
+      reason: `Shelf ${shelf.id} · missed ${misses.missCount} of ${misses.attemptCount} in the last ${MISS_WINDOW_DAY_COUNT} days`,
+      actionLabel: 'Train this shelf',
+    };
   }
+  const { definition, activeRun } = recommendation.session;
+  const { title, track, index, maxMinutes } = definition;
+  if (activeRun !== null) {
+    const reason = formatRunProgress(activeRun);
+    return {
+      title,
+      reason,
+      actionLabel: 'Resume',
+      accessibilityLabel: `Resume ${title}, ${reason}`,
+    };
+  }
+  if (recommendation.reason === 'replay') {
+    return {
+      title,
+      reason: 'Every session is done. This one is worth another go.',
+      actionLabel: 'Try it again',
+    };
+  }
+  return {
+    title,
+    reason: `${index === 1 ? 'First' : 'Next'} in ${TRACK_LABELS[track]} · ${maxMinutes} min`,
+    actionLabel: 'Start this session',
+  };
 }
 
 export function RecommendationCard({
@@ -58,7 +70,8 @@ export function RecommendationCard({
   recommendation: TrainingRecommendation;
 }): ReactNode {
   const navigation = useAppNavigation();
-  const { title, reason, actionLabel } = formatRecommendation(recommendation);
+  const { title, reason, actionLabel, accessibilityLabel } =
+    formatRecommendation(recommendation);
   const shelf =
     recommendation.reason === 'misses' ? recommendation.shelf : null;
   const items = (shelf?.items ?? FOUNDATIONS_ITEMS).slice(0, MIN_JAR_COUNT);
@@ -96,7 +109,11 @@ export function RecommendationCard({
         </View>
       </View>
       <ChipGroup>
-        <AppButton label={actionLabel} onPress={openSession} />
+        <AppButton
+          label={actionLabel}
+          accessibilityLabel={accessibilityLabel}
+          onPress={openSession}
+        />
         <RecommendedCardChip />
       </ChipGroup>
     </Card>

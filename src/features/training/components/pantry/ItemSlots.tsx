@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
   },
   emptySlot: { borderStyle: 'dashed' },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

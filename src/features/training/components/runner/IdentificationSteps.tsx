@@ -72,7 +72,7 @@ export function SelectTargetStep({
         <StepMessage
           text={joinParts(
             [answer && `You said ${answer}.`, 'Tap the name on the label.'],
-            ' ',
+            '\n',
           )}
         />
       }
