@@ -37,8 +37,10 @@ export function SessionRow({ state }: { state: SessionState }): ReactNode {
   const { title, jarCount } = definition;
   const subtitle = joinParts([
     shelf?.name ?? KIND_LABELS[definition.kind],
-    shelf !== null && activeRun === null ? `${jarCount} jars` : null,
-    activeRun ? formatRunProgress(activeRun) : `${definition.maxMinutes} min`,
+    shelf !== null && activeRun === null ? `${jarCount}\u00A0jars` : null,
+    activeRun
+      ? formatRunProgress(activeRun)
+      : `${definition.maxMinutes}\u00A0min`,
   ]);
 
   if (!isUnlocked && activeRun === null) {
