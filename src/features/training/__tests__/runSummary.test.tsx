@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildSessionRun } from '../../../../test/support/builders/buildSessionRun';
+import { pressByRole } from '../../../../test/support/interactions';
 import {
   installFakeTimers,
   pressButtons,
   recordMiss,
   renderRunner,
+  renderTrainTab,
 } from '../../../../test/support/trainingActions';
 
 installFakeTimers();
@@ -47,4 +50,15 @@ it('shows no score for an attention run', async () => {
   await pressButtons('Hit', 'Miss', 'Finish');
 
   expect(screen.getByText('No score for this one')).toBeVisible();
+});
+
+it('opens from Progress for a run without finishedAt', async () => {
+  await renderTrainTab({
+    runs: [buildSessionRun({ hitCount: 4, finishedAt: null })],
+  });
+
+  await pressByRole('tab', 'Progress');
+  await pressButtons(/Eyes closed/);
+
+  expect(screen.getByText('Foundations · 1 Oct 2027')).toBeVisible();
 });

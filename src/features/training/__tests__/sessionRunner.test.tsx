@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPantryShelf } from '../../../../test/support/builders/buildPantryShelf';
-import { buildRound } from '../../../../test/support/builders/buildSessionRun';
+import backup from '../../../../test/fixtures/backup-v1.json';
 import {
   pressButton,
   pressByRole,
@@ -150,10 +149,7 @@ it.each([
 
 describe('an imported run', () => {
   it('offers the items of its shelf when it has none', async () => {
-    await renderRunner(
-      { shelfId: 3, rounds: [buildRound({ target: 'Nutmeg', hit: false })] },
-      [buildPantryShelf(3)],
-    );
+    await renderRunner(backup.sessionRuns[0], backup.shelves);
 
     await recordHit('Cardamom');
 
