@@ -80,6 +80,21 @@ describe('backup', () => {
     expect((await waitForSharedFile(fileService)).text).toContain('Wet slate');
   });
 
+  it.each(['Erase', 'Import a backup'])(
+    'disables %s while it is running',
+    async (title) => {
+      const { fileService } = await renderSettings();
+      jest
+        .spyOn(fileService, 'writeExport')
+        .mockReturnValue(new Promise(jest.fn()));
+
+      await pressButton(/^Export a backup/);
+      await screen.findByText('Exporting… 100%');
+
+      expect(screen.queryByRole('button', { name: title })).toBeNull();
+    },
+  );
+
   it('warns before sharing a file that the import would reject', async () => {
     const { fileService } = await renderSettings();
     mockOversizedExport(fileService);

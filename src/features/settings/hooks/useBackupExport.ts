@@ -12,7 +12,8 @@ export interface BackupExport extends AsyncAction<[]> {
   dismissOversizedFile: () => void;
 }
 
-export function useBackupExport(): BackupExport {
+/** failureMessage is passed to useAsyncAction. */
+export function useBackupExport(failureMessage: string | null): BackupExport {
   const { fileService } = useDependencies();
   const exportBackupFile = useAppStore((state) => state.exportBackupFile);
   const [oversizedFile, setOversizedFile] = useState<ExportedFile | null>(null);
@@ -24,7 +25,7 @@ export function useBackupExport(): BackupExport {
     } else {
       await fileService.shareFile(file);
     }
-  }, null);
+  }, failureMessage);
 
   return {
     ...action,

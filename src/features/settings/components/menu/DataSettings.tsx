@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import {
-  ErrorBanner,
   IconTile,
   ListRow,
   RowGroup,
   useAppNavigation,
 } from '../../../../shared';
-import { EMOTION_COLORS, SPACING } from '../../../../theme';
+import { useAppStore } from '../../../../store/StoreContext';
+import { EMOTION_COLORS } from '../../../../theme';
 import { useBackupExport } from '../../hooks/useBackupExport';
 import { OversizedBackupSheet } from '../OversizedBackupSheet';
 import { ExportRow } from './ExportRow';
@@ -19,16 +18,12 @@ export function DataSettings({
   onErasePress: () => void;
 }): ReactNode {
   const navigation = useAppNavigation();
-  const backupExport = useBackupExport();
+  const backupExport = useBackupExport('The backup could not be exported.');
+  // An erase that queued behind an export would delete the file before it is shared.
+  const isBusy = useAppStore((state) => state.dataTask !== null);
 
   return (
-    <View style={styles.container}>
-      {backupExport.hasFailed && (
-        <ErrorBanner
-          message="The backup could not be exported. If the phone is nearly full, free some space."
-          onRetry={backupExport.run}
-        />
-      )}
+    <>
       <RowGroup>
         <ExportRow
           taskKind="backupExport"
@@ -60,7 +55,9 @@ export function DataSettings({
               accentColor={EMOTION_COLORS.disgust}
             />
           }
-          onPress={() => navigation.navigate('BackupImport')}
+          onPress={
+            isBusy ? undefined : () => navigation.navigate('BackupImport')
+          }
         />
         <ListRow
           title="Erase"
@@ -72,12 +69,10 @@ export function DataSettings({
             />
           }
           isDestructive
-          onPress={onErasePress}
+          onPress={isBusy ? undefined : onErasePress}
         />
       </RowGroup>
       <OversizedBackupSheet backupExport={backupExport} />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ container: { gap: SPACING.md } });

@@ -14,7 +14,7 @@ export function RestoreActions({
   hasCurrentData,
   onRestore,
 }: RestoreActionsProps): ReactNode {
-  const backupExport = useBackupExport();
+  const backupExport = useBackupExport(null);
   const exportPercent = useTaskPercent('backupExport');
 
   if (!hasCurrentData) {
