@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export const BACKUP_V1_PATH = path.join(
-  __dirname,
-  '../fixtures/backup-v1.json',
+const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures');
+
+export const DATABASE_V1_PATH = path.join(FIXTURE_DIRECTORY, 'database-v1.db');
+export const BACKUP_V1_TEXT = readFileSync(
+  path.join(FIXTURE_DIRECTORY, 'backup-v1.json'),
+  'utf8',
 );
-export const BACKUP_V1_TEXT = readFileSync(BACKUP_V1_PATH, 'utf8');
 
 /** Returns the text of the version 1 fixture after mutateJson has changed it. */
 export function buildBackupText(mutateJson) {

@@ -48,3 +48,9 @@ export async function openTestDatabase(filePath?: string) {
   const connection = openTestConnection(filePath);
   return { connection, database: await initializeDatabase(connection) };
 }
+
+export function readSchema(database) {
+  return database.selectRows(
+    'SELECT name, sql FROM sqlite_schema ORDER BY name',
+  );
+}

@@ -1,144 +1,24 @@
 import * as fc from 'fast-check';
-import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { cpSync } from 'node:fs';
 import path from 'node:path';
 
-import { createFakeClock } from '../../../dev/fakes/createFakeClock';
-import { createFakeFileService } from '../../../dev/fakes/createFakeFileService';
-import { createFakeNotificationScheduler } from '../../../dev/fakes/createFakeNotificationScheduler';
-import { generateEntries } from '../../../dev/generatedData/generateEntries';
-import { insertSampleData } from '../../../dev/sampleData/insertSampleData';
+import { BACKUP_V1_TEXT } from '../../../test/support/backupFixtures';
 import {
-  BACKUP_V1_TEXT,
-  buildBackupText,
-} from '../../../test/support/backupFixtures';
-import { buildEntry } from '../../../test/support/builders/buildEntry';
+  buildLargeBackupText,
+  createTestStore,
+} from '../../../test/support/backupStore';
 import { mutatedBackupArbitrary } from '../../../test/support/mutatedBackupArbitrary';
 import { assertProperty } from '../../../test/support/properties';
-import { openTestDatabase } from '../../../test/support/sqliteConnection';
+import {
+  openTestDatabase,
+  readSchema,
+} from '../../../test/support/sqliteConnection';
 import { createTemporaryPath } from '../../../test/support/temporaryFiles';
-import { userDataArbitrary } from '../../../test/support/userDataArbitrary';
-import { getRecordCounts } from '../../db/queries/recordCounts';
 import { readUserData } from '../../db/userData/readUserData';
-import { createSeededRandom } from '../../domain/art/seededRandom';
 import { MAX_BACKUP_BYTE_COUNT } from '../../domain/backup/backup';
 import { InvalidBackupError } from '../../domain/backup/InvalidBackupError';
 import { parseBackup } from '../../domain/backup/parseBackup';
 import { createRange } from '../../domain/collections/arrays';
-import { createEmptyDraft } from '../../domain/diary/entryDraft';
-import { createAppStore } from '../createAppStore';
-
-const TODAY = '2027-10-14';
-const NOW = `${TODAY}T10:00:00+00:00`;
-
-/** Creates a store on a database that holds the sample data. */
-async function createTestStore(filePath?: string) {
-  const { connection, database } = await openTestDatabase(filePath);
-  await insertSampleData(database, TODAY);
-  const clock = createFakeClock(NOW, 'UTC');
-  const fileService = createFakeFileService();
-  const store = await createAppStore({
-    database,
-    clock,
-    fileService,
-    notificationScheduler: createFakeNotificationScheduler(clock, 'granted'),
-    getRegionalSettings: () => ({}),
-  });
-  const actions = store.getState();
-
-  async function exportText() {
-    return fileService.cachedFiles.get((await actions.exportBackupFile()).uri);
-  }
-
-  async function importText(text: string) {
-    await actions.restoreBackup(await parseBackup(text));
-  }
-
-  return {
-    connection,
-    database,
-    fileService,
-    store,
-    actions,
-    exportText,
-    importText,
-  };
-}
-
-function buildLargeBackupText() {
-  return buildBackupText(({ entries }) =>
-    entries.push(
-      ...generateEntries(createSeededRandom('backup'), TODAY, 10_000),
-    ),
-  );
-}
-
-function readSchema(database) {
-  return database.selectRows(
-    'SELECT name, sql FROM sqlite_schema ORDER BY name',
-  );
-}
-
-describe('export, erase and import', () => {
-  it('returns generated data unchanged', async () => {
-    const { database, actions, exportText, importText } =
-      await createTestStore();
-
-    await assertProperty(
-      fc.asyncProperty(userDataArbitrary, async (data) => {
-        await actions.restoreBackup({ exportedAt: NOW, data });
-
-        const text = await exportText();
-        await actions.eraseUserData();
-        await importText(text);
-
-        expect(await readUserData(database)).toEqual(data);
-      }),
-      100,
-    );
-  });
-
-  it('returns the sample data unchanged', async () => {
-    const { database, actions, exportText, importText } =
-      await createTestStore();
-    const expected = await readUserData(database);
-
-    const text = await exportText();
-    await actions.eraseUserData();
-    await importText(text);
-
-    expect(await readUserData(database)).toEqual(expected);
-  });
-
-  it('keeps every record, in order, across batches', async () => {
-    const { exportText, importText } = await createTestStore();
-    const text = buildLargeBackupText();
-
-    await importText(text);
-
-    expect((await parseBackup(await exportText())).data).toEqual(
-      (await parseBackup(text)).data,
-    );
-  });
-});
-
-describe('exportBackupFile', () => {
-  it('leaves out a write that is requested while it reads', async () => {
-    const { connection, database, store, actions, exportText } =
-      await createTestStore();
-    const expected = await readUserData(database);
-    const unsubscribe = store.subscribe(({ dataTask }) => {
-      if (dataTask.progress > 0) {
-        unsubscribe();
-        void actions.deleteEntry(expected.entryComments[0].entryId);
-      }
-    });
-
-    const { data } = await parseBackup(await exportText());
-
-    expect(connection.statementLog.at(-1).sql).toMatch(/^DELETE/);
-    expect(data).toEqual(expected);
-  });
-});
 
 describe('readBackupFile', () => {
   it('rejects a file above the size limit without reading it', async () => {
@@ -292,53 +172,5 @@ describe('restoreBackup', () => {
       }),
       2000,
     );
-  });
-});
-
-describe('eraseUserData', () => {
-  it('empties every table', async () => {
-    const { database, actions } = await createTestStore();
-
-    await actions.eraseUserData();
-
-    expect(new Set(Object.values(await getRecordCounts(database)))).toEqual(
-      new Set([0]),
-    );
-  });
-
-  it('leaves no erased text in the database or WAL file', async () => {
-    const filePath = createTemporaryPath('diary.db');
-    const directory = path.dirname(filePath);
-    const { database, actions, importText } = await createTestStore(filePath);
-    await importText(BACKUP_V1_TEXT);
-    await database.executeScript('PRAGMA wal_checkpoint');
-    await actions.saveEntry(
-      buildEntry({ id: 'deleted', subject: 'Deleted earlier' }),
-    );
-    await actions.deleteEntry('deleted');
-    await actions.saveEntryDraft({
-      ...createEmptyDraft('draft', NOW),
-      subject: 'Half written',
-    });
-    const texts = [
-      'Wet slate',
-      'wet slate',
-      'not the cream',
-      'Vesper Smoke',
-      'Nutmeg',
-      'Deleted earlier',
-      'Half written',
-    ];
-    const listStoredTexts = () =>
-      texts.filter((text) =>
-        readdirSync(directory).some((name) =>
-          readFileSync(path.join(directory, name)).includes(text),
-        ),
-      );
-    expect(listStoredTexts()).toEqual(texts);
-
-    await actions.eraseUserData();
-
-    expect(listStoredTexts()).toEqual([]);
   });
 });
