@@ -10,6 +10,9 @@ import { NoCardResults } from '../../../../shared/lexicon/NoCardResults';
 import { SCREEN_MARGIN } from '../../../../theme';
 import { CardRow } from './CardRow';
 
+/** One row beyond the viewport, because each keystroke renders every mounted row. */
+const DRAW_DISTANCE = 80;
+
 interface SearchResultsProps {
   searchText: string;
   firstUseDates: FirstUseDates;
@@ -40,6 +43,7 @@ export function SearchResults({
         />
       )}
       ListEmptyComponent={NoCardResults}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
