@@ -86,4 +86,13 @@ describe('after an import', () => {
       screen.getByText('In the future, so not counted yet'),
     ).toBeOnTheScreen();
   });
+
+  it('a run in progress offers Resume', async () => {
+    const { fileService } = await renderApp();
+
+    await importBackup(fileService);
+    await pressByRole('tab', 'Train');
+
+    expect(screen.getByLabelText(/^Resume /)).toBeOnTheScreen();
+  });
 });
