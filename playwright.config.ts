@@ -15,9 +15,16 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: ['--font-render-hinting=none'],
+    },
   },
-  projects: [{ name: 'flows', testDir: 'e2e/flows' }],
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 0, workers: 1 },
+  ],
   webServer: {
     command: `npm run expo:offline -- serve dev/dist --port ${port}`,
     port,

@@ -5,6 +5,7 @@ import { createDatabaseBenchmarks } from './preview/createDatabaseBenchmarks';
 import { createPreview } from './preview/createPreview';
 import { DesktopFrame } from './preview/DesktopFrame';
 import { PreviewApp } from './preview/PreviewApp';
+import { simulateFontScale } from './preview/simulateFontScale';
 
 const desktopMediaQuery = window.matchMedia('(min-width: 900px)');
 desktopMediaQuery.addEventListener('change', () => window.location.reload());
@@ -14,6 +15,12 @@ if (desktopMediaQuery.matches) {
   registerRootComponent(DesktopFrame);
 } else {
   applyBrowserShims();
+  const fontScale = Number(
+    new URLSearchParams(window.location.search).get('fontScale'),
+  );
+  if (fontScale > 1) {
+    simulateFontScale(fontScale);
+  }
   const preview = createPreview();
   window.preview = preview;
   window.databaseBenchmarks = createDatabaseBenchmarks(preview.services);

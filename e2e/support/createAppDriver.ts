@@ -5,28 +5,72 @@ export type AppDriver = ReturnType<typeof createAppDriver>;
 export function createAppDriver(page: Page) {
   const getButton = (name: string | RegExp) =>
     page.getByRole('button', { name, exact: true });
+  const pressButton = (name: string | RegExp) =>
+    getButton(name).first().click();
+  const waitForEntryList = () =>
+    page.getByRole('button', { name: 'Write a smell' }).waitFor();
+
+  async function loadSampleData() {
+    await page.evaluate(() => window.preview.loadSampleData());
+    await waitForEntryList();
+  }
 
   return {
     getButton,
+    pressButton,
+    loadSampleData,
     getText: (text: string | RegExp) =>
       page.getByText(text, { exact: true }).filter({ visible: true }),
-    pressButton: (name: string | RegExp) => getButton(name).first().click(),
     openTab: (name: string) =>
       page.getByRole('tab', { name, exact: true }).click(),
+    selectOption: (name: string) =>
+      page.getByRole('radio', { name, exact: true }).click(),
     enterText: (label: string, text: string) =>
       page
         .getByLabel(label, { exact: true })
         .filter({ visible: true })
         .fill(text),
+    executeSql: (sql: string) =>
+      page.evaluate(
+        async (script) =>
+          (await window.preview.services.openDatabase()).executeScript(script),
+        sql,
+      ),
 
-    async launchApp({ today = '2027-10-14', hasSampleData = false } = {}) {
-      await page.goto('/');
+    async pressButtons(...names: (string | RegExp)[]) {
+      for (const name of names) {
+        await pressButton(name);
+      }
+    },
+
+    async launchApp({
+      today = '2027-10-14',
+      hasSampleData = false,
+      fontScale = 1,
+    } = {}) {
+      await page.goto(`/?fontScale=${fontScale}`);
       await page.getByRole('heading', { name: 'Stream' }).waitFor();
       await page.evaluate((date) => window.preview.setDate(date), today);
       if (hasSampleData) {
-        await page.evaluate(() => window.preview.loadSampleData());
-        await page.getByTestId('resurfacing-carousel').waitFor();
+        await loadSampleData();
       }
+    },
+
+    /** options must include an entryCount. */
+    async loadGeneratedData(options) {
+      await page.evaluate(
+        (generatorOptions) =>
+          window.preview.loadGeneratedData(generatorOptions),
+        { seed: 'e2e', ...options },
+      );
+      await waitForEntryList();
+    },
+
+    /** file is a path, or a name, mimeType and buffer. */
+    async uploadFile(file) {
+      const chooserPromise = page.waitForEvent('filechooser');
+      await pressButton(/^Choose (a|another) file$/);
+      await (await chooserPromise).setFiles(file);
     },
   };
 }
