@@ -6,15 +6,18 @@ import type {
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { SqlExecutor } from '../database';
 
-/** Reads one row per worn bottle from the covering index wearsByBottle. */
+/** Reads wearTotals, and recounts only the bottles that have a wear after today. */
 export async function getWearSummaries(
   executor: SqlExecutor,
   today: CalendarDate,
 ): Promise<WearSummaries> {
   const rows = await executor.selectRows<WearSummary>(
-    `SELECT bottleId, count(*) AS wearCount, max(wornOn) AS lastWornOn
-     FROM wears INDEXED BY wearsByBottle WHERE wornOn <= ? GROUP BY bottleId`,
-    [today],
+    `SELECT bottleId, wearCount, lastWornOn FROM wearTotals WHERE lastWornOn <= ?
+     UNION ALL
+     SELECT bottleId, count(*), max(wornOn) FROM wears
+     WHERE bottleId IN (SELECT bottleId FROM wearTotals WHERE lastWornOn > ?) AND wornOn <= ?
+     GROUP BY bottleId`,
+    [today, today, today],
   );
   return new Map(rows.map((row) => [row.bottleId, row]));
 }
@@ -23,15 +26,15 @@ export async function getWearHistory(
   executor: SqlExecutor,
   bottleId: string,
 ): Promise<WearHistory> {
-  const bottleRows = await executor.selectRows<{ wornOn: CalendarDate }>(
+  const wearRows = await executor.selectRows<{ wornOn: CalendarDate }>(
     'SELECT wornOn FROM wears WHERE bottleId = ? ORDER BY wornOn',
     [bottleId],
   );
-  const [firstRow] = await executor.selectRows<{ wornOn: CalendarDate }>(
-    'SELECT wornOn FROM wears ORDER BY wornOn LIMIT 1',
-  );
+  const [totalsRow] = await executor.selectRows<
+    Pick<WearHistory, 'firstWearDate'>
+  >('SELECT min(firstWornOn) AS firstWearDate FROM wearTotals');
   return {
-    wearDates: bottleRows.map((row) => row.wornOn),
-    firstWearDate: firstRow?.wornOn ?? null,
+    wearDates: wearRows.map((row) => row.wornOn),
+    firstWearDate: totalsRow?.firstWearDate ?? null,
   };
 }

@@ -12,6 +12,11 @@ const INSERT_ALL_ENTRY_TAGS_SQL = `
   SELECT value, occurredAt, entries.id FROM entries, json_each(tagIds)
   ORDER BY value, occurredAt, entries.id`;
 
+/** Does the work of the insertWearTotals trigger for all wears. */
+const INSERT_ALL_WEAR_TOTALS_SQL = `
+  INSERT INTO wearTotals (bottleId, wearCount, firstWornOn, lastWornOn)
+  SELECT bottleId, count(*), min(wornOn), max(wornOn) FROM wears GROUP BY bottleId`;
+
 function joinStatements(objects: readonly SchemaObject[]): string {
   return objects.map(({ sql }) => `${sql};`).join('\n');
 }
@@ -39,6 +44,7 @@ export async function replaceTables(
   await transaction.executeScript(joinStatements(tables));
   await insertRows?.();
   await transaction.executeScript(INSERT_ALL_ENTRY_TAGS_SQL);
+  await transaction.executeScript(INSERT_ALL_WEAR_TOTALS_SQL);
   await transaction.executeScript(
     joinStatements(objects.filter(({ type }) => type !== 'table')),
   );
