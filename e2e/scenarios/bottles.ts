@@ -36,8 +36,8 @@ export const browseBottles: Scenario = async ({ app, captureState }) => {
   await app.pressButtons('Close', /delete$/i);
   await captureState('removal-sheet');
   await app.pressButtons('Cancel', 'Wore today: Candle Hour');
-  await app.getButton(/^See all/).scrollIntoViewIfNeeded();
+  await app.getButton('See every wear').scrollIntoViewIfNeeded();
   await captureState('detail-wears');
-  await app.pressButton(/^See all/);
+  await app.pressButton('See every wear');
   await captureState('wear-list');
 };

@@ -54,7 +54,7 @@ export const browseDiary: Scenario = async ({ app, page, captureState }) => {
   await captureState('comment-editor');
   await app.pressButtons('Close', 'Delete');
   await captureState('delete-sheet');
-  await app.pressButtons('Cancel', 'Edit', /^Bottle/);
+  await app.pressButtons('Cancel', 'Edit', /^Wearing/);
   await captureState('bottle-picker');
   await page.reload();
   await app.pressButton('Search your smells');

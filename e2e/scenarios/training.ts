@@ -11,7 +11,9 @@ export const startTraining: Scenario = async ({ app, page, captureState }) => {
   await captureState('setup');
   await app.pressButtons('Begin', 'Use a timer');
   await captureState('attention-round');
-  await app.pressButtons('Hit', 'Miss');
+  await app.pressButton('Hit');
+  await app.getText('Round 2 of 2').waitFor();
+  await app.pressButton('Miss');
   await captureState('finish');
   await app.pressButton('Finish');
   await captureState('result-unscored');

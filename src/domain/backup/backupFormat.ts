@@ -1,4 +1,4 @@
-import { capitalizeText, formatCount } from '../text/textFormat';
+import { capitalizeText, formatCount, formatInteger } from '../text/textFormat';
 import type { CsvTableName } from './csvTables';
 
 const BYTES_PER_KILOBYTE = 1000;
@@ -21,11 +21,6 @@ export const RECORD_LABELS: Record<
 
 export function formatTableName(tableName: CsvTableName): string {
   return capitalizeText(RECORD_LABELS[tableName].plural);
-}
-
-/** Example: `1,200`. */
-export function formatInteger(value: number): string {
-  return value.toLocaleString('en-GB');
 }
 
 /** Examples: `Replaces 812 entries with 3`, `Brings back 3 entries`. */

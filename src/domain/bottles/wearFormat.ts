@@ -1,27 +1,21 @@
 import {
   countDaysBetween,
   DAYS_PER_WEEK,
-  getYear,
   type CalendarDate,
 } from '../calendar/calendarDate';
 import {
   abbreviateName,
-  formatDayMonth,
+  formatCompactDate,
   formatRelativeDate,
-  formatShortDate,
   getWeekdayName,
   MONTH_NAMES,
 } from '../calendar/dateFormat';
 import { getItemAt } from '../collections/arrays';
-import { formatCount, joinParts } from '../text/textFormat';
+import { formatCount, formatPercentage, joinParts } from '../text/textFormat';
 
 const DAYS_PER_MONTH = 30;
 const DAYS_PER_YEAR = 365;
 const MAX_PEAK_MONTH_COUNT = 2;
-
-export function formatPercentage(ratio: number): string {
-  return `${Math.round(ratio * 100)}%`;
-}
 
 function formatDuration(dayCount: number): string {
   if (dayCount < DAYS_PER_MONTH) {
@@ -56,7 +50,7 @@ export function formatLastWearAge(
 }
 
 /** Returns the shortest unambiguous form. Examples: `Today`, `Mon`, `2 Mar`, `2 Mar 2025`. */
-export function formatCompactDate(
+export function formatLastWearDate(
   date: CalendarDate,
   today: CalendarDate,
 ): string {
@@ -65,9 +59,7 @@ export function formatCompactDate(
       abbreviateName(getWeekdayName(date)),
     );
   }
-  return getYear(date) === getYear(today)
-    ? formatDayMonth(date)
-    : formatShortDate(date);
+  return formatCompactDate(date, today);
 }
 
 /** Example: `March 75%, April 25%`. */

@@ -66,6 +66,16 @@ export function formatShortDate(date: CalendarDate): string {
   return `${formatDayMonth(date)} ${getYear(date)}`;
 }
 
+/** Omits the year when it is the year of today. */
+export function formatCompactDate(
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  return getYear(date) === getYear(today)
+    ? formatDayMonth(date)
+    : formatShortDate(date);
+}
+
 /** Example: `Sat 14`. */
 export function formatWeekdayDay(date: CalendarDate): string {
   return `${abbreviateName(getWeekdayName(date))} ${parseDate(date).day}`;

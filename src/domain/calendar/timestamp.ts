@@ -6,6 +6,7 @@ export type Timestamp = string;
 /** A 24-hour local time, formatted as `HH:MM`. */
 export type TimeOfDay = string;
 
+export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 
 const TIMESTAMP_PATTERN =

@@ -1,5 +1,3 @@
-import { getYear, type CalendarDate } from '../calendar/calendarDate';
-import { formatDayMonth, formatShortDate } from '../calendar/dateFormat';
 import { formatCount } from '../text/textFormat';
 
 function appendUnit(text: string, count: number, unit: string): string {
@@ -22,14 +20,4 @@ export function formatDuration(durationMs: number): string {
     return appendUnit(`${minutes} min`, seconds % 60, 's');
   }
   return `${seconds} s`;
-}
-
-/** Omits the year when it is the year of today. */
-export function formatCompactDate(
-  date: CalendarDate,
-  today: CalendarDate,
-): string {
-  return getYear(date) === getYear(today)
-    ? formatDayMonth(date)
-    : formatShortDate(date);
 }

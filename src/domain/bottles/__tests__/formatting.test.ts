@@ -1,6 +1,6 @@
 import { formatMoney } from '../bottleFormat';
 import {
-  formatCompactDate,
+  formatLastWearDate,
   formatLastWearAge,
   formatPeakMonths,
 } from '../wearFormat';
@@ -35,8 +35,8 @@ it.each([
   ['2027-10-08', 'Fri'],
   ['2027-10-07', '7 Oct'],
   ['2026-10-07', '7 Oct 2026'],
-])('formatCompactDate(%s) returns %s', (date, expectedText) => {
-  expect(formatCompactDate(date, TODAY)).toBe(expectedText);
+])('formatLastWearDate(%s) returns %s', (date, expectedText) => {
+  expect(formatLastWearDate(date, TODAY)).toBe(expectedText);
 });
 
 it.each([

@@ -1,4 +1,5 @@
-import { formatCompactDate, formatDuration } from '../progressFormat';
+import { formatCompactDate } from '../../calendar/dateFormat';
+import { formatDuration } from '../progressFormat';
 
 it.each([
   [45, '45 s'],

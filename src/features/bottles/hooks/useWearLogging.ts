@@ -3,8 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import type { Bottle } from '../../../domain/bottles/bottle';
 import { formatShortName } from '../../../domain/bottles/bottleFormat';
 import { getCurrentDate } from '../../../services/clock';
-import { triggerHaptic, useAsyncAction } from '../../../shared';
-import type { AsyncAction } from '../../../shared/hooks/useAsyncAction';
+import {
+  triggerHaptic,
+  useAsyncAction,
+  type AsyncAction,
+} from '../../../shared';
 import { useAppStore, useDependencies } from '../../../store/StoreContext';
 
 /** Returns the action that logs today's wear of a bottle. A repeated run only offers Undo again. */

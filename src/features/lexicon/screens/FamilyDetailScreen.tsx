@@ -9,14 +9,14 @@ import {
   BandArt,
   HeroPanel,
   QueryBoundary,
+  RatioBar,
   RowGroup,
   Screen,
   StackHeader,
   useBottomPadding,
+  useFirstUseDates,
   type ScreenProps,
 } from '../../../shared';
-import { RatioBar } from '../../../shared/charts/RatioBar';
-import { useFirstUseDates } from '../../../shared/lexicon/useFirstUseDates';
 import {
   FAMILY_COLORS,
   getTintStyle,

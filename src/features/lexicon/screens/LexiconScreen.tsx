@@ -1,8 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
 import { CARDS } from '../../../domain/lexicon/lexicon';
-import { QueryBoundary, Screen, SearchField, TabHeader } from '../../../shared';
-import { useFirstUseDates } from '../../../shared/lexicon/useFirstUseDates';
+import {
+  QueryBoundary,
+  Screen,
+  SearchField,
+  TabHeader,
+  useFirstUseDates,
+} from '../../../shared';
 import { FamilyGrid } from '../components/browse/FamilyGrid';
 import { SearchResults } from '../components/browse/SearchResults';
 

@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { MAX_BACKUP_BYTE_COUNT } from '../../../domain/backup/backup';
 import type { ExportedFile } from '../../../services/fileService';
-import { useAsyncAction } from '../../../shared';
-import type { AsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useAsyncAction, type AsyncAction } from '../../../shared';
 import { useAppStore, useDependencies } from '../../../store/StoreContext';
 
 export interface BackupExport extends AsyncAction<[]> {

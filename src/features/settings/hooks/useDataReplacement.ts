@@ -4,8 +4,8 @@ import {
   triggerHaptic,
   useAppNavigation,
   useAsyncAction,
+  type AsyncAction,
 } from '../../../shared';
-import type { AsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useAppStore } from '../../../store/StoreContext';
 
 /**

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { AppButton, EmptyState, Screen, StackHeader } from '../../../shared';
-import { FailureIllustration } from '../../../shared/illustrations/FailureIllustration';
+import {
+  AppButton,
+  EmptyState,
+  FailureIllustration,
+  Screen,
+  StackHeader,
+} from '../../../shared';
 import { BackupIllustration } from '../components/BackupIllustration';
 import { RestorePreview } from '../components/restore/RestorePreview';
 import { TaskProgress } from '../components/TaskProgress';

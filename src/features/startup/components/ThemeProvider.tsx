@@ -28,8 +28,8 @@ export function ThemeProvider({
   const theme = { ...baseTheme, animation: { scale: isMotionReduced ? 0 : 1 } };
 
   useEffect(() => {
-    void setBackgroundColorAsync(theme.colors.background);
-  }, [theme]);
+    void setBackgroundColorAsync(baseTheme.colors.background);
+  }, [baseTheme]);
 
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>

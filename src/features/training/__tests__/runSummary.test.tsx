@@ -21,7 +21,7 @@ async function finishBlindRun() {
 it.each([
   ['the score', '3 of 4 named'],
   ['each round', 'Round 4 · Miss, you said Lemon'],
-  ['what an item was mistaken for', '1 miss · taken for Lemon'],
+  ['what an item was mistaken for', 'Taken for Lemon'],
 ])('shows %s', async (_description, expectedText) => {
   await finishBlindRun();
 

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 
+import { MS_PER_SECOND } from '../../../domain/calendar/timestamp';
 import { triggerHaptic } from '../../../shared';
-import { MS_PER_SECOND, useCurrentEpochMs } from './useCurrentEpochMs';
+import { useCurrentEpochMs } from './useCurrentEpochMs';
 
 /** Returns the seconds left until endEpochMs, and triggers a haptic when they reach 0. */
 export function useCountdown(endEpochMs: number): number {

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
+import { MS_PER_SECOND } from '../../../domain/calendar/timestamp';
 import { useDependencies } from '../../../store/StoreContext';
 
-export const MS_PER_SECOND = 1000;
 const POLL_INTERVAL_MS = 250;
 
 function subscribeToInterval(callback: () => void): () => void {

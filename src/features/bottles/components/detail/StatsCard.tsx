@@ -4,11 +4,9 @@ import { Divider } from 'react-native-paper';
 
 import type { Bottle } from '../../../../domain/bottles/bottle';
 import { formatMoney } from '../../../../domain/bottles/bottleFormat';
-import {
-  formatCompactDate,
-  formatPercentage,
-} from '../../../../domain/bottles/wearFormat';
+import { formatLastWearDate } from '../../../../domain/bottles/wearFormat';
 import type { WearStats } from '../../../../domain/bottles/wearStats';
+import { formatPercentage } from '../../../../domain/text/textFormat';
 import { AppText, Card } from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
 import { SPACING } from '../../../../theme';
@@ -68,7 +66,7 @@ export function StatsCard({ bottle, stats }: StatsCardProps): ReactNode {
         <Figure
           label="Last worn"
           value={
-            lastWornOn === null ? null : formatCompactDate(lastWornOn, today)
+            lastWornOn === null ? null : formatLastWearDate(lastWornOn, today)
           }
         />
       </View>

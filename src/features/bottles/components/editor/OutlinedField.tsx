@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { AppTextInput, FormField } from '../../../../shared';
-import type { AppTextInputProps } from '../../../../shared/forms/AppTextInput';
+import {
+  AppTextInput,
+  FormField,
+  type AppTextInputProps,
+} from '../../../../shared';
 import { RADIUS, SPACING } from '../../../../theme';
 
 export interface OutlinedFieldProps extends AppTextInputProps {

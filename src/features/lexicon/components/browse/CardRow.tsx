@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import type { LexiconCard } from '../../../../domain/lexicon/lexicon';
-import { AppIcon, AppText, ListRow } from '../../../../shared';
-import { useOpenCard } from '../../../../shared/lexicon/useOpenCard';
+import { AppIcon, AppText, ListRow, useOpenCard } from '../../../../shared';
 
 interface CardRowProps {
   card: LexiconCard;

@@ -15,10 +15,10 @@ import {
   BandArt,
   Card,
   FamilyIconTile,
+  RatioBar,
   useAppNavigation,
   useHasSideRail,
 } from '../../../../shared';
-import { RatioBar } from '../../../../shared/charts/RatioBar';
 import { FAMILY_COLORS, mixColors, SPACING } from '../../../../theme';
 
 /** These give two columns, or three beside the side rail. Large text scales them, which gives fewer. */

@@ -5,8 +5,11 @@ import { StyleSheet } from 'react-native';
 import type { FirstUseDates } from '../../../../domain/lexicon/cardUsage';
 import type { LexiconCard } from '../../../../domain/lexicon/lexicon';
 import { searchCards } from '../../../../domain/lexicon/searchCards';
-import { FamilyIconTile, useBottomPadding } from '../../../../shared';
-import { NoCardResults } from '../../../../shared/lexicon/NoCardResults';
+import {
+  FamilyIconTile,
+  NoCardResults,
+  useBottomPadding,
+} from '../../../../shared';
 import { SCREEN_MARGIN } from '../../../../theme';
 import { CardRow } from './CardRow';
 

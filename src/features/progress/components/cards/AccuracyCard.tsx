@@ -2,13 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { formatPercentage } from '../../../../domain/bottles/wearFormat';
-import { formatShortDate } from '../../../../domain/calendar/dateFormat';
+import {
+  formatCompactDate,
+  formatShortDate,
+} from '../../../../domain/calendar/dateFormat';
 import { getItemAt } from '../../../../domain/collections/arrays';
 import { calculatePooledAccuracy } from '../../../../domain/progress/accuracyTrend';
-import { formatCompactDate } from '../../../../domain/progress/progressFormat';
 import type { RunScore } from '../../../../domain/progress/scoredRuns';
-import { formatCount } from '../../../../domain/text/textFormat';
+import {
+  formatCount,
+  formatPercentage,
+} from '../../../../domain/text/textFormat';
 import { calculateAccuracy } from '../../../../domain/training/accuracy';
 import { AppText, Card, getAdjustableProps } from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';

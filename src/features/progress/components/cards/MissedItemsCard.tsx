@@ -4,9 +4,8 @@ import { Divider } from 'react-native-paper';
 
 import { listMostMissedItems } from '../../../../domain/training/missedItems';
 import type { SessionRun } from '../../../../domain/training/sessionRun';
-import { AppText, Card } from '../../../../shared';
+import { AppText, Card, MissedItemRow } from '../../../../shared';
 import { SPACING } from '../../../../theme';
-import { MissedItemRow } from './MissedItemRow';
 
 const MAX_ITEM_COUNT = 5;
 

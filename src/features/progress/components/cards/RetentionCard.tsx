@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import {
-  formatCompactDate,
-  formatDuration,
-} from '../../../../domain/progress/progressFormat';
+import { formatCompactDate } from '../../../../domain/calendar/dateFormat';
+import { formatDuration } from '../../../../domain/progress/progressFormat';
 import { findLongestRetention } from '../../../../domain/progress/retention';
 import type { SessionRun } from '../../../../domain/training/sessionRun';
 import { AppText } from '../../../../shared';

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { formatPercentage } from '../../../../domain/bottles/wearFormat';
 import type { ShelfScore } from '../../../../domain/progress/shelfScores';
+import { formatPercentage } from '../../../../domain/text/textFormat';
 import { calculateAccuracy } from '../../../../domain/training/accuracy';
 import { findItemCard } from '../../../../domain/training/findItemCard';
-import { AppText } from '../../../../shared';
-import { RatioBar } from '../../../../shared/charts/RatioBar';
+import { AppText, RatioBar } from '../../../../shared';
 import { FAMILY_COLORS, SPACING } from '../../../../theme';
 
 /** Large text scales this, which moves the bar below the name. */

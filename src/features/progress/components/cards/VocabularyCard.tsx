@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CARDS } from '../../../../domain/lexicon/lexicon';
-import { AppButton, AppText } from '../../../../shared';
-import { useFirstUseDates } from '../../../../shared/lexicon/useFirstUseDates';
+import { AppButton, AppText, useFirstUseDates } from '../../../../shared';
 import { VocabularyChart } from '../charts/VocabularyChart';
 import { StatCard } from './StatCard';
 

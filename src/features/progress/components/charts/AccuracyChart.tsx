@@ -58,7 +58,7 @@ export function AccuracyChart({
 
   return (
     <>
-      <GestureDetector gesture={gesture}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
         <View testID="accuracy-chart" onLayout={onLayout} style={styles.chart}>
           {width > 0 && (
             <Svg width={width} height={CHART_HEIGHT}>

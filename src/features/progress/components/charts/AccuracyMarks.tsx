@@ -3,8 +3,8 @@ import { useTheme } from 'react-native-paper';
 import { G, Path, Text } from 'react-native-svg';
 
 import type { Point } from '../../../../domain/art/polarGeometry';
-import { formatPercentage } from '../../../../domain/bottles/wearFormat';
 import type { AccuracyTrend } from '../../../../domain/progress/accuracyTrend';
+import { formatPercentage } from '../../../../domain/text/textFormat';
 import {
   calculateAccuracy,
   type Score,

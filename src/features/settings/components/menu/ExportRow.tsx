@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { ListRow } from '../../../../shared';
-import type { ListRowProps } from '../../../../shared/layout/ListRow';
+import { ListRow, type ListRowProps } from '../../../../shared';
 import type { DataTaskKind } from '../../../../store/slices/backupSlice';
 import { useTaskPercent } from '../../hooks/useTaskPercent';
 

@@ -7,10 +7,8 @@ import {
   type RecordCounts,
   type UserData,
 } from '../../../../domain/backup/backup';
-import {
-  formatInteger,
-  formatTableName,
-} from '../../../../domain/backup/backupFormat';
+import { formatTableName } from '../../../../domain/backup/backupFormat';
+import { formatInteger } from '../../../../domain/text/textFormat';
 import { AppIcon, AppText, RowGroup } from '../../../../shared';
 import {
   COMPACT_MAX_FONT_SCALE,

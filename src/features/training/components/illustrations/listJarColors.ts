@@ -1,6 +1,6 @@
 import { getItemAt } from '../../../../domain/collections/arrays';
+import { getItemAccent } from '../../../../shared';
 import { FAMILY_COLORS, mixColors } from '../../../../theme';
-import { getItemAccent } from '../getItemAccent';
 
 const SHADE_RATIO = 0.45;
 const SHADE_COLORS = [

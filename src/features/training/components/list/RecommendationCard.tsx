@@ -14,10 +14,10 @@ import {
   AppText,
   Card,
   ChipGroup,
+  getItemAccent,
   useAppNavigation,
 } from '../../../../shared';
 import { FAMILY_COLORS, RADIUS, SPACING } from '../../../../theme';
-import { getItemAccent } from '../getItemAccent';
 import { JarsIllustration } from '../illustrations/JarsIllustration';
 import { RecommendedCardChip } from './RecommendedCardChip';
 

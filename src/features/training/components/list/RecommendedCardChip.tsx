@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { findRecommendedCard } from '../../../../domain/training/missWeighting';
-import { AppChip } from '../../../../shared';
-import { getCardColor } from '../../../../shared/lexicon/getCardColor';
-import { useFirstUseDates } from '../../../../shared/lexicon/useFirstUseDates';
-import { useOpenCard } from '../../../../shared/lexicon/useOpenCard';
+import {
+  AppChip,
+  getCardColor,
+  useFirstUseDates,
+  useOpenCard,
+} from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
 
 export function RecommendedCardChip(): ReactNode {

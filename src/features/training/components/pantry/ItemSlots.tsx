@@ -4,7 +4,12 @@ import { useTheme } from 'react-native-paper';
 
 import { createRange } from '../../../../domain/collections/arrays';
 import { MAX_SHELF_ITEM_COUNT } from '../../../../domain/training/pantryShelf';
-import { AppIcon, AppPressable, AppText } from '../../../../shared';
+import {
+  AppIcon,
+  AppPressable,
+  AppText,
+  getItemAccent,
+} from '../../../../shared';
 import {
   getTintStyle,
   MIN_TOUCH_SIZE,
@@ -12,7 +17,6 @@ import {
   SPACING,
 } from '../../../../theme';
 import { DoubleTapGuard } from '../DoubleTapGuard';
-import { getItemAccent } from '../getItemAccent';
 import { TileGrid } from '../TileGrid';
 
 interface ItemSlotsProps {

@@ -7,8 +7,12 @@ import {
   isScoredSession,
 } from '../../../../domain/training/sessionDefinitions';
 import type { Round, SessionRun } from '../../../../domain/training/sessionRun';
-import { ListRow, RowGroup, SectionHeader } from '../../../../shared';
-import { ItemIconTile } from '../ItemIconTile';
+import {
+  ItemIconTile,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+} from '../../../../shared';
 import { StatusBadge } from '../StatusBadge';
 
 function formatOutcome({ answer, hit }: Round, isScored: boolean): string {

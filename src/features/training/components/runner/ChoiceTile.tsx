@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { AppPressable, AppText, ColorDot } from '../../../../shared';
+import {
+  AppPressable,
+  AppText,
+  ColorDot,
+  getItemAccent,
+  ItemIconTile,
+} from '../../../../shared';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../theme';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { getItemAccent } from '../getItemAccent';
-import { ItemIconTile } from '../ItemIconTile';
 
 const MIN_ICON_WINDOW_WIDTH = 375;
 

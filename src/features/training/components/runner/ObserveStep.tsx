@@ -4,10 +4,15 @@ import { StyleSheet } from 'react-native';
 import { getCard } from '../../../../domain/lexicon/lexicon';
 import { findItemCard } from '../../../../domain/training/findItemCard';
 import type { RoundDraft } from '../../../../domain/training/runStep';
-import { AppText, Card, ChipGroup, NoteChip } from '../../../../shared';
+import {
+  AppText,
+  Card,
+  ChipGroup,
+  getItemAccent,
+  NoteChip,
+} from '../../../../shared';
 import { SPACING } from '../../../../theme';
 import type { DispatchRunEvent } from '../../hooks/useRunner';
-import { getItemAccent } from '../getItemAccent';
 import { OpenJarIllustration } from '../illustrations/StepIllustrations';
 import { MarkButtons } from './MarkButtons';
 import { StepLayout } from './StepLayout';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { MS_PER_SECOND } from '../../../../domain/calendar/timestamp';
 import { formatCountdown } from '../../../../domain/training/trainingFormat';
 import { AppChip } from '../../../../shared';
 import { useDependencies } from '../../../../store/StoreContext';
 import { useCountdown } from '../../hooks/useCountdown';
-import { MS_PER_SECOND } from '../../hooks/useCurrentEpochMs';
 
 interface RoundTimerProps {
   durationSeconds: number;

@@ -1,5 +1,5 @@
-import { findItemCard } from '../../../domain/training/findItemCard';
-import { FAMILY_COLORS, FAMILY_ICONS, type IconName } from '../../../theme';
+import { findItemCard } from '../../domain/training/findItemCard';
+import { FAMILY_COLORS, FAMILY_ICONS, type IconName } from '../../theme';
 
 interface ItemAccent {
   icon: IconName;

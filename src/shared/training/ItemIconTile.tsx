@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { IconTile } from '../../../shared';
+import { IconTile } from '../icons/IconTile';
 import { getItemAccent } from './getItemAccent';
 
 export function ItemIconTile({ itemName }: { itemName: string }): ReactNode {

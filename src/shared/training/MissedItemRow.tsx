@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { formatCount } from '../../../../domain/text/textFormat';
-import { findItemCard } from '../../../../domain/training/findItemCard';
-import type { MissedItem } from '../../../../domain/training/missedItems';
-import { AppText, FamilyIconTile, IconTile, ListRow } from '../../../../shared';
-import { useOpenCard } from '../../../../shared/lexicon/useOpenCard';
-import { COMPACT_MAX_FONT_SCALE } from '../../../../theme';
+import { formatCount } from '../../domain/text/textFormat';
+import { findItemCard } from '../../domain/training/findItemCard';
+import type { MissedItem } from '../../domain/training/missedItems';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme';
+import { ListRow } from '../layout/ListRow';
+import { useOpenCard } from '../lexicon/useOpenCard';
+import { AppText } from '../text/AppText';
+import { ItemIconTile } from './ItemIconTile';
 
 function formatWrongAnswer({ missCount, mistakenFor }: MissedItem): string {
   if (mistakenFor === null) {
@@ -26,13 +28,7 @@ export function MissedItemRow({
     <ListRow
       title={missedItem.itemName}
       subtitle={formatWrongAnswer(missedItem)}
-      leading={
-        card ? (
-          <FamilyIconTile familyId={card.familyId} />
-        ) : (
-          <IconTile icon="scent" />
-        )
-      }
+      leading={<ItemIconTile itemName={missedItem.itemName} />}
       trailing={
         <AppText
           variant="label"
