@@ -13,6 +13,8 @@ const MAX_YEAR = 2999;
 export const DAYS_PER_WEEK = 7;
 
 const MS_PER_UTC_DAY = 86_400_000;
+/** 1970-01-01 was a Thursday. */
+const EPOCH_WEEKDAY_INDEX = 3;
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 export function padTwoDigits(value: number): string {
@@ -49,14 +51,14 @@ export function getMonthDay(date: CalendarDate): string {
   return date.slice(5, 10);
 }
 
-/** UTC has no daylight saving, so every day between two results has the same length. */
-function toUtcMidnight(date: CalendarDate, dayOffset = 0): Date {
+/** Returns the days since 1970-01-01. UTC has no daylight saving, so the division is exact. */
+function toEpochDay(date: CalendarDate): number {
   const { year, month, day } = parseDate(date);
-  return new Date(Date.UTC(year, month - 1, day + dayOffset));
+  return Date.UTC(year, month - 1, day) / MS_PER_UTC_DAY;
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  const result = toUtcMidnight(date, dayCount);
+  const result = new Date((toEpochDay(date) + dayCount) * MS_PER_UTC_DAY);
   return buildDate(
     result.getUTCFullYear(),
     result.getUTCMonth() + 1,
@@ -76,14 +78,14 @@ export function countDaysBetween(
   startDate: CalendarDate,
   endDate: CalendarDate,
 ): number {
-  const differenceMs =
-    toUtcMidnight(endDate).getTime() - toUtcMidnight(startDate).getTime();
-  return differenceMs / MS_PER_UTC_DAY;
+  return toEpochDay(endDate) - toEpochDay(startDate);
 }
 
 /** Returns 0 for Monday through 6 for Sunday. */
 export function getWeekdayIndex(date: CalendarDate): number {
-  return (toUtcMidnight(date).getUTCDay() + 6) % DAYS_PER_WEEK;
+  const remainder = (toEpochDay(date) + EPOCH_WEEKDAY_INDEX) % DAYS_PER_WEEK;
+  // The remainder is negative before 1970.
+  return (remainder + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
 export function isLeapYear(year: number): boolean {
