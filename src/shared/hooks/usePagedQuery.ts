@@ -24,6 +24,7 @@ export function usePagedQuery<Filter, Item>(
     range: PageRange,
   ) => Promise<Item[]>,
   filter: Filter,
+  firstPageRowCount = PAGE_ROW_COUNT,
 ): PagedQueryResult<Item> {
   const { database } = useDependencies();
   const revision = useAppStore((state) => state.queryRevisions[topic]);
@@ -31,10 +32,10 @@ export function usePagedQuery<Filter, Item>(
   const listKey = `${revision}:${filterKey}`;
   const [request, setRequest] = useState({
     filterKey,
-    rowCount: PAGE_ROW_COUNT,
+    rowCount: firstPageRowCount,
   });
   const rowCount =
-    request.filterKey === filterKey ? request.rowCount : PAGE_ROW_COUNT;
+    request.filterKey === filterKey ? request.rowCount : firstPageRowCount;
   const cacheRef = useRef<{ listKey: string; items: Item[] }>({
     listKey,
     items: [],

@@ -24,6 +24,9 @@ import { EmptyWeekIllustration } from '../components/overview/EmptyWeekIllustrat
 import { WeeklyRadialChart } from '../components/overview/WeeklyRadialChart';
 import { useDateSelection } from '../hooks/useDateSelection';
 
+/** The chart leaves room for few cards, and each step of a drag reloads them. */
+const FIRST_PAGE_ROW_COUNT = 5;
+
 export function YearOverviewScreen({
   route,
 }: ScreenProps<'YearOverview'>): ReactNode {
@@ -32,7 +35,12 @@ export function YearOverviewScreen({
     route.params?.date ?? today,
   );
   const countsQuery = useQuery('entries', listWeekEmotionCounts);
-  const itemsQuery = usePagedQuery('entries', listOverviewItems, date);
+  const itemsQuery = usePagedQuery(
+    'entries',
+    listOverviewItems,
+    date,
+    FIRST_PAGE_ROW_COUNT,
+  );
 
   return (
     <Screen
