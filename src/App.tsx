@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -11,7 +10,7 @@ import {
 } from './features/startup';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/services';
-import { SnackbarHost } from './shared';
+import { SheetProvider, SnackbarHost } from './shared';
 
 export function App({ services }: { services: Services }): ReactNode {
   return (
@@ -21,10 +20,10 @@ export function App({ services }: { services: Services }): ReactNode {
           <ThemeProvider>
             <StoreProvider services={services}>
               <ErrorBoundary>
-                <BottomSheetModalProvider>
+                <SheetProvider>
                   <RootNavigator />
                   <SnackbarHost />
-                </BottomSheetModalProvider>
+                </SheetProvider>
               </ErrorBoundary>
             </StoreProvider>
           </ThemeProvider>

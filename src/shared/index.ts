@@ -28,6 +28,7 @@ export { QuoteField } from './forms/QuoteField';
 export { SearchField } from './forms/SearchField';
 export { TimePicker } from './forms/TimePicker';
 export { TitleField } from './forms/TitleField';
+export { useAnnouncement } from './hooks/useAnnouncement';
 export { useAsyncAction, type AsyncAction } from './hooks/useAsyncAction';
 export { useAsyncResult } from './hooks/useAsyncResult';
 export { useDeviceStateSync } from './hooks/useDeviceStateSync';
@@ -72,6 +73,7 @@ export {
 export { ConfirmationSheet } from './sheets/ConfirmationSheet';
 export { DeleteButton, type DeleteButtonProps } from './sheets/DeleteButton';
 export { Sheet, type SheetControlProps } from './sheets/Sheet';
+export { SheetProvider } from './sheets/SheetProvider';
 export { AppText } from './text/AppText';
 export { getItemAccent } from './training/getItemAccent';
 export { ItemIconTile } from './training/ItemIconTile';

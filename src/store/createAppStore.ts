@@ -7,6 +7,7 @@ import { createDeviceSlice } from './slices/deviceSlice';
 import { createEntrySlice } from './slices/entrySlice';
 import { createNotificationSlice } from './slices/notificationSlice';
 import { createQuerySlice } from './slices/querySlice';
+import { createSheetSlice } from './slices/sheetSlice';
 import { createSnackbarSlice } from './slices/snackbarSlice';
 import { createTrainingSlice } from './slices/trainingSlice';
 import { createUserSettingsSlice } from './slices/userSettingsSlice';
@@ -34,6 +35,7 @@ export async function createAppStore(
       ...createNotificationSlice(context),
       ...createQuerySlice(context),
       ...createUserSettingsSlice(context),
+      ...createSheetSlice(context),
       ...createSnackbarSlice(context),
     };
   });

@@ -9,6 +9,7 @@ import type { DeviceSlice } from './slices/deviceSlice';
 import type { EntrySlice } from './slices/entrySlice';
 import type { NotificationSlice } from './slices/notificationSlice';
 import type { QuerySlice } from './slices/querySlice';
+import type { SheetSlice } from './slices/sheetSlice';
 import type { SnackbarSlice } from './slices/snackbarSlice';
 import type { TrainingSlice } from './slices/trainingSlice';
 import type { UserSettingsSlice } from './slices/userSettingsSlice';
@@ -25,6 +26,7 @@ export type StoreState = PersistedState &
   EntrySlice &
   NotificationSlice &
   QuerySlice &
+  SheetSlice &
   UserSettingsSlice &
   SnackbarSlice;
 

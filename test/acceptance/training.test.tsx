@@ -3,14 +3,11 @@ import { screen, within } from '@testing-library/react-native';
 import { buildPantryShelf } from '../support/builders/buildPantryShelf';
 import { buildSessionRun } from '../support/builders/buildSessionRun';
 import {
-  installFakeTimers,
   pressButtons,
   recordHit,
   recordMiss,
   renderTrainTab,
 } from '../support/trainingActions';
-
-installFakeTimers();
 
 it('check 8: offers Resume with 2 rounds kept after a kill', async () => {
   const { relaunchOnTrainTab } = await renderTrainTab({

@@ -1,3 +1,4 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 
 export {
@@ -7,19 +8,20 @@ export {
   TextInput as BottomSheetTextInput,
 } from 'react-native';
 
-export function BottomSheetModalProvider({ children }) {
-  return children;
-}
+export const BottomSheetModalProvider = PortalProvider;
 
-/** Unlike the upstream mock, renders children only between present and dismiss. */
-export function BottomSheetModal({ ref, onDismiss, children }) {
+/** Unlike the upstream mock, renders children in a portal, and only between present and dismiss. */
+export function BottomSheetModal({ ref, onChange, onDismiss, children }) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
-    present: () => setIsPresented(true),
+    present() {
+      setIsPresented(true);
+      onChange(0);
+    },
     dismiss() {
       setIsPresented(false);
       onDismiss();
     },
   }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }

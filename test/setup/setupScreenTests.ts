@@ -4,6 +4,13 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// Timers fire only when a test advances them, so no update happens outside act.
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  });
+});
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { setImmediate } from 'node:timers/promises';
 
 /** The longest chain of renders in which each starts a query that causes the next. */
 const RENDER_PASS_COUNT = 4;
+const RENDER_PASS_MS = 4;
 
 /** Waits for pending queries and the renders that follow them. */
 export async function flushUpdates() {
   for (let passIndex = 0; passIndex < RENDER_PASS_COUNT; passIndex += 1) {
-    await act(() => setImmediate());
+    await act(() => jest.advanceTimersByTimeAsync(RENDER_PASS_MS));
   }
 }
 

@@ -19,23 +19,6 @@ interface TrainingOptions {
   disclaimerSeen?: boolean;
 }
 
-/** Makes timeouts skippable in every test of the calling file. */
-export function installFakeTimers() {
-  beforeEach(() => {
-    jest.useFakeTimers({
-      doNotFake: [
-        'nextTick',
-        'queueMicrotask',
-        'setImmediate',
-        'clearImmediate',
-      ],
-    });
-  });
-  afterEach(() => {
-    jest.useRealTimers();
-  });
-}
-
 export async function skipDoubleTapInterval() {
   await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
 }

@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
 import { AppButton } from '../controls/AppButton';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppIcon } from '../icons/AppIcon';
 import { AppText } from '../text/AppText';
 
@@ -14,12 +15,13 @@ interface ErrorBannerProps {
 
 export function ErrorBanner({ message, onRetry }: ErrorBannerProps): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(message);
   return (
     <View style={[styles.banner, { backgroundColor: colors.errorContainer }]}>
       <AppIcon name="alert-circle-outline" color={colors.error} />
       <AppText
         role="alert"
-        aria-live="polite"
+
         variant="caption"
         style={styles.message}
       >

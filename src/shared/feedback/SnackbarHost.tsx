@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useAppStore } from '../../store/StoreContext';
@@ -9,12 +9,23 @@ import {
   SCREEN_MARGIN,
   TAB_BAR_HEIGHT,
 } from '../../theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 
 const SNACKBAR_DURATION_MS = 6000;
 
 export function SnackbarHost(): ReactNode {
   const message = useAppStore((state) => state.snackbarMessage);
   const dismissSnackbar = useAppStore((state) => state.dismissSnackbar);
+  // Paper's Snackbar is a live region, which only Android announces.
+  useAnnouncement(Platform.OS === 'ios' ? message?.text : undefined);
+
+  // The keyboard would cover the snackbar and its action.
+  useEffect(() => {
+    if (message !== null) {
+      Keyboard.dismiss();
+    }
+  }, [message]);
+
   if (message === null) {
     return null;
   }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from '../text/AppText';
 
 export function FieldError({
@@ -7,11 +8,12 @@ export function FieldError({
 }: {
   message: string | undefined;
 }): ReactNode {
+  useAnnouncement(message);
   if (message === undefined) {
     return null;
   }
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" color="error">
+    <AppText role="alert" variant="caption" color="error">
       {message}
     </AppText>
   );

@@ -4,14 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,8 +16,10 @@ import {
   SCREEN_MARGIN,
   SPACING,
 } from '../../theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBottomPadding } from '../layout/useBottomPadding';
 import { AppText } from '../text/AppText';
+import { useModalControl } from './useModalControl';
 
 const FULL_HEIGHT_SNAP_POINTS = ['92%'];
 
@@ -64,39 +60,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const { width } = useWindowDimensions();
-  const modalRef = useRef<BottomSheetModal>(null);
-  // Calling dismiss on a modal that is not presented prevents it from opening again.
-  const isPresentedRef = useRef(false);
-
-  useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-      modalRef.current?.present();
-    } else if (isPresentedRef.current) {
-      Keyboard.dismiss();
-      modalRef.current?.dismiss();
-    }
-    isPresentedRef.current = isOpen;
-  }, [isOpen]);
-
-  useEffect(() => {
-    if (!isOpen) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
-
-  function handleDismiss(): void {
-    isPresentedRef.current = false;
-    onClose();
-  }
+  const controlProps = useModalControl(isOpen, onClose);
+  useAnnouncement(isOpen ? title : undefined);
 
   const header = (
     <View style={styles.header}>
@@ -109,8 +74,7 @@ export function Sheet({
 
   return (
     <BottomSheetModal
-      ref={modalRef}
-      onDismiss={handleDismiss}
+      {...controlProps}
       // An accessible container hides its children from VoiceOver.
       accessible={false}
       enableDynamicSizing={!isFullHeight}
@@ -130,7 +94,6 @@ export function Sheet({
       {isFullHeight ? (
         <View
           testID="sheet"
-          aria-modal
           onAccessibilityEscape={onClose}
           style={styles.fill}
         >
@@ -140,7 +103,6 @@ export function Sheet({
       ) : (
         <BottomSheetScrollView
           testID="sheet"
-          aria-modal
           onAccessibilityEscape={onClose}
           keyboardShouldPersistTaps="handled"
         >

@@ -11,13 +11,10 @@ import {
   pressByRole,
 } from '../../../../test/support/interactions';
 import {
-  installFakeTimers,
   pressButtons,
   renderTrainTab,
 } from '../../../../test/support/trainingActions';
 import type { SessionRun } from '../../../domain/training/sessionRun';
-
-installFakeTimers();
 
 async function renderPantryTrack(
   options?: Parameters<typeof renderTrainTab>[0],

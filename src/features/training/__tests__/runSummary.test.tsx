@@ -3,14 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { buildSessionRun } from '../../../../test/support/builders/buildSessionRun';
 import { pressByRole } from '../../../../test/support/interactions';
 import {
-  installFakeTimers,
   pressButtons,
   recordMiss,
   renderRunner,
   renderTrainTab,
 } from '../../../../test/support/trainingActions';
-
-installFakeTimers();
 
 async function finishBlindRun() {
   await renderRunner({ hitCount: 3 });

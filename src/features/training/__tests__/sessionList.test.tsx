@@ -7,14 +7,11 @@ import {
   buildSessionRun,
 } from '../../../../test/support/builders/buildSessionRun';
 import {
-  installFakeTimers,
   pressButtons,
   renderTrainTab,
 } from '../../../../test/support/trainingActions';
 import disclaimer from '../../../content/disclaimer.json';
 import { getCard } from '../../../domain/lexicon/lexicon';
-
-installFakeTimers();
 
 const NUTMEG_RUN = buildSessionRun({
   sessionDefId: 'pantry-03',

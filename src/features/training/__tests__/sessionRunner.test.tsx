@@ -7,14 +7,11 @@ import {
   pressElement,
 } from '../../../../test/support/interactions';
 import {
-  installFakeTimers,
   pressButtons,
   recordHit,
   recordMiss,
   renderRunner,
 } from '../../../../test/support/trainingActions';
-
-installFakeTimers();
 
 it('stores the answer and the target of a miss', async () => {
   const { listStoredRuns } = await renderRunner();

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import {
-  installFakeTimers,
   pressButtons,
   recordHit,
   renderRunner,
@@ -10,7 +9,6 @@ import {
 } from '../../../../test/support/trainingActions';
 
 jest.mock('expo-haptics');
-installFakeTimers();
 
 describe('the round timer', () => {
   async function renderRunningTimer() {

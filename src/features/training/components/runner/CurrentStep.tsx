@@ -39,7 +39,7 @@ export function CurrentStep({
         <ObserveStep
           prompt={step.prompt}
           target={step.target}
-          offersWords={definition.kind === 'description'}
+          isDescriptionRound={definition.kind === 'description'}
           draft={draft}
           timer={timer}
           dispatch={dispatch}

@@ -20,8 +20,7 @@ import { StepLayout } from './StepLayout';
 interface ObserveStepProps {
   prompt: string;
   target: string;
-  /** True in a description round. */
-  offersWords: boolean;
+  isDescriptionRound: boolean;
   draft: RoundDraft | null;
   timer: ReactNode;
   dispatch: DispatchRunEvent;
@@ -31,12 +30,12 @@ interface ObserveStepProps {
 export function ObserveStep({
   prompt,
   target,
-  offersWords,
+  isDescriptionRound,
   draft,
   timer,
   dispatch,
 }: ObserveStepProps): ReactNode {
-  const card = offersWords ? findItemCard(target) : null;
+  const card = isDescriptionRound ? findItemCard(target) : null;
   const { color } = getItemAccent(target);
   return (
     <StepLayout

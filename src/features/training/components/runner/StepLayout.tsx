@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { joinParts } from '../../../../domain/text/textFormat';
-import { AppText } from '../../../../shared';
+import { AppText, useAnnouncement } from '../../../../shared';
 import { SCREEN_MARGIN, SPACING } from '../../../../theme';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { ActionFooter } from '../ActionFooter';
@@ -35,10 +35,8 @@ export function StepLayout({
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-    AccessibilityInfo.announceForAccessibility(
-      joinParts([overline ?? null, prompt], '. '),
-    );
   }, [overline, prompt]);
+  useAnnouncement(joinParts([overline ?? null, prompt], '. '));
 
   return (
     <>

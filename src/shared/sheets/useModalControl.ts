@@ -1,0 +1,70 @@
+import type {
+  BottomSheetModal,
+  BottomSheetModalProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+
+import { useAppStore } from '../../store/StoreContext';
+
+interface ModalControlProps extends Pick<
+  BottomSheetModalProps,
+  'onAnimate' | 'onChange' | 'onDismiss'
+> {
+  ref: Ref<BottomSheetModal>;
+}
+
+/** Returns the props that make a BottomSheetModal follow isOpen and close on Android Back. */
+export function useModalControl(
+  isOpen: boolean,
+  onClose: () => void,
+): ModalControlProps {
+  const registerOpenSheet = useAppStore((state) => state.registerOpenSheet);
+  const modalRef = useRef<BottomSheetModal>(null);
+  const [isPresented, setIsPresented] = useState(false);
+  const handleBackPress = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const unregisterSheet = registerOpenSheet();
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBackPress();
+        return true;
+      },
+    );
+    return () => {
+      subscription.remove();
+      unregisterSheet();
+    };
+  }, [isOpen, registerOpenSheet]);
+
+  // Calling dismiss before the modal is presented prevents it from opening again.
+  useEffect(() => {
+    if (isPresented && !isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen, isPresented]);
+
+  function handleIndexChange(index: number): void {
+    if (index >= 0) {
+      setIsPresented(true);
+    }
+  }
+
+  return {
+    ref: modalRef,
+    onAnimate: (_fromIndex, toIndex) => handleIndexChange(toIndex),
+    onChange: handleIndexChange,
+    onDismiss() {
+      setIsPresented(false);
+      onClose();
+    },
+  };
+}
