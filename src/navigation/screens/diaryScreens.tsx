@@ -27,6 +27,11 @@ export const DIARY_SCREENS = (
       name="EntryCommentEditor"
       component={EntryCommentEditorScreen}
     />
-    <Stack.Screen name="YearOverview" component={YearOverviewScreen} />
+    <Stack.Screen
+      name="YearOverview"
+      component={YearOverviewScreen}
+      // A full-screen back swipe would compete with dragging the chart.
+      options={{ fullScreenGestureEnabled: false }}
+    />
   </>
 );

@@ -51,7 +51,7 @@ export function NotificationSettings(): ReactNode {
             title="Time of day"
             subtitle={joinParts([
               `Around ${formatTime(settings.notificationTime, uses24HourClock)}`,
-              nextDate && `next ${formatUpcomingDate(nextDate, today)}`,
+              nextDate && `next one ${formatUpcomingDate(nextDate, today)}`,
             ])}
             leading={
               <IconTile

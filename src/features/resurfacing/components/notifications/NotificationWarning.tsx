@@ -42,6 +42,13 @@ export function NotificationWarning(): ReactNode {
     (state) => state.rebuildNotificationSchedule,
   );
 
+  // Android also reports a permission that was never requested as denied.
+  async function recoverPermission(): Promise<void> {
+    if ((await enableNotifications()) === 'denied') {
+      await notificationScheduler.openSystemSettings();
+    }
+  }
+
   if (hasRebuildFailed) {
     return (
       <WarningCard
@@ -56,7 +63,7 @@ export function NotificationWarning(): ReactNode {
       <WarningCard
         message="Notifications for Redolent are turned off on this phone."
         actionLabel="Open phone settings"
-        onAction={notificationScheduler.openSystemSettings}
+        onAction={recoverPermission}
       />
     );
   }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -22,6 +22,7 @@ import {
   getWeekNumberAt,
 } from './chartGeometry';
 import { ChartMarks } from './ChartMarks';
+import { createRingGesture } from './createRingGesture';
 
 const MARKER_RADIUS = 7;
 /** Touches nearer to the centre than this select nothing. */
@@ -54,10 +55,7 @@ export function WeeklyRadialChart({
     }
   }
 
-  const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).minDistance(4).onUpdate(handleTouch),
-    Gesture.Tap().runOnJS(true).onStart(handleTouch),
-  );
+  const gesture = createRingGesture(size, handleTouch);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -52,7 +52,7 @@ export function ResurfacedEntryCard({
         <EntryArt entry={entry} height={92} />
       </View>
       <View style={styles.texts}>
-        <AppText variant="cardTitle" numberOfLines={2}>
+        <AppText variant="cardTitle" numberOfLines={3}>
           {entry.subject}
         </AppText>
         {entry.anchor !== '' && (
