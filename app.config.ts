@@ -30,6 +30,8 @@ const config: ExpoConfig = {
   slug: 'redolent',
   version,
   platforms: ['android', 'ios'],
+  // The date picker does not fit a phone in landscape.
+  orientation: 'portrait',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: applicationId, supportsTablet: true },

@@ -3,6 +3,8 @@ import { Dimensions, type TextProps } from 'react-native';
 interface Fiber {
   memoizedProps: TextProps;
   return: Fiber;
+  /** A string for a DOM element. */
+  type: unknown;
 }
 
 /** react-native-web drops the scaling props, so they are read from the component that rendered element. */
@@ -10,11 +12,17 @@ function getMaxFontScale(element: Element): number {
   const [, fiber] = Object.entries(element).find(([key]) =>
     key.startsWith('__reactFiber$'),
   ) as [string, Fiber];
-  const { allowFontScaling, maxFontSizeMultiplier }: TextProps = {
-    ...fiber.return.return.memoizedProps,
-    ...fiber.return.memoizedProps,
-  };
-  return allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? Infinity);
+  let props: TextProps = {};
+  for (
+    let parent = fiber.return;
+    typeof parent.type !== 'string';
+    parent = parent.return
+  ) {
+    props = { ...parent.memoizedProps, ...props };
+  }
+  return props.allowFontScaling === false
+    ? 1
+    : (props.maxFontSizeMultiplier ?? Infinity);
 }
 
 /** Imitates a phone's text size setting, which react-native-web does not implement. */

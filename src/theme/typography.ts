@@ -48,3 +48,10 @@ export const TYPOGRAPHY = {
 };
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+const MAX_LARGE_TITLE_LENGTH = 48;
+
+/** Returns the variant for a title that the user wrote, which is smaller when title is long. */
+export function getTitleVariant(title: string): TextVariant {
+  return title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'screenTitle';
+}

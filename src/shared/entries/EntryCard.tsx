@@ -35,7 +35,7 @@ export function EntryCard({ entry, dateLabel }: EntryCardProps): ReactNode {
         <AppText variant="rowTitle" numberOfLines={2} style={styles.subject}>
           {entry.subject}
         </AppText>
-        <AppText variant="label" color="onSurfaceVariant" style={styles.date}>
+        <AppText variant="label" color="onSurfaceVariant">
           {dateLabel ?? formatShortDate(getLocalDate(entry.occurredAt))}
         </AppText>
       </View>
@@ -51,7 +51,7 @@ export function EntryCard({ entry, dateLabel }: EntryCardProps): ReactNode {
             <NoteBadge
               key={index}
               cardId={cardId}
-              isOnTint={entry.emotion !== null}
+              hasTintedBackground={entry.emotion !== null}
             />
           ))}
           {entry.emotion !== null && (
@@ -76,9 +76,14 @@ const styles = StyleSheet.create({
     marginHorizontal: SCREEN_MARGIN,
     paddingVertical: 14,
   },
-  header: { alignItems: 'baseline', flexDirection: 'row', gap: SPACING.md },
-  subject: { flex: 1 },
-  date: { maxWidth: '40%', textAlign: 'right' },
+  header: {
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  // A date that needs more than the remaining width moves below the subject.
+  subject: { flexBasis: '58%', flexGrow: 1 },
   footer: {
     alignItems: 'center',
     flexDirection: 'row',

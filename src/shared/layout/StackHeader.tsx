@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../theme';
 import { AppIconButton } from '../controls/AppIconButton';
 import { useAppNavigation } from '../navigation/routes';
 import { AppText } from '../text/AppText';
@@ -29,7 +29,12 @@ export function StackHeader({
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="sectionTitle" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="sectionTitle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

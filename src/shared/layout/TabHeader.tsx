@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_MARGIN, SPACING } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, SCREEN_MARGIN, SPACING } from '../../theme';
 import { AppIconButton } from '../controls/AppIconButton';
 import { useAppNavigation } from '../navigation/routes';
 import { AppText } from '../text/AppText';
@@ -25,7 +25,11 @@ export function TabHeader({
         <AppText role="heading" variant="screenTitle">
           {title}
         </AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          color="onSurfaceVariant"
+        >
           {subtitle}
         </AppText>
       </View>

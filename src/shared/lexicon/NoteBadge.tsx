@@ -10,13 +10,18 @@ import { getCardColor } from './getCardColor';
 
 interface NoteBadgeProps {
   cardId: string;
-  isOnTint: boolean;
+  hasTintedBackground: boolean;
 }
 
 /** A lexicon term as a small label that cannot be pressed. */
-export function NoteBadge({ cardId, isOnTint }: NoteBadgeProps): ReactNode {
+export function NoteBadge({
+  cardId,
+  hasTintedBackground,
+}: NoteBadgeProps): ReactNode {
   const { colors } = useTheme();
-  const backgroundColor = isOnTint ? colors.surface : colors.surfaceVariant;
+  const backgroundColor = hasTintedBackground
+    ? colors.surface
+    : colors.surfaceVariant;
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       <ColorDot color={getCardColor(cardId)} />

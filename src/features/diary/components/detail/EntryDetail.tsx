@@ -25,7 +25,12 @@ import {
   useBottomPadding,
 } from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
-import { getTintStyle, SCREEN_MARGIN, SPACING } from '../../../../theme';
+import {
+  getTintStyle,
+  getTitleVariant,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../../../theme';
 import { ResurfacingSwitch } from '../../../resurfacing';
 import { useEntryDeletion } from '../../hooks/useEntryDeletion';
 import { EntryComments } from './EntryComments';
@@ -73,7 +78,11 @@ export function EntryDetail({ entry }: { entry: Entry }): ReactNode {
             {formatLongDate(getLocalDate(entry.occurredAt))},{' '}
             {formatTime(getLocalTime(entry.occurredAt), uses24HourClock)}
           </AppText>
-          <AppText role="heading" variant="screenTitle" selectable>
+          <AppText
+            role="heading"
+            variant={getTitleVariant(entry.subject)}
+            selectable
+          >
             {entry.subject}
           </AppText>
           {entry.anchor !== '' && (

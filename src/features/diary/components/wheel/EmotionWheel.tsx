@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: MIN_TOUCH_SIZE,
   },
-  optionLabel: { minWidth: 80 },
+  optionLabel: { width: 80 },
   // The selected sector has its full colour in both themes.
   selectedLabel: { color: LIGHT_PALETTE.onSurface },
 });

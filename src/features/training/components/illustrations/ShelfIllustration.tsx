@@ -22,6 +22,15 @@ export function ShelfIllustration({
 }): ReactNode {
   const { colors } = useTheme();
   const jarColors = listJarColors(items);
+  const jars = createRange(MAX_SHELF_ITEM_COUNT).map((index) => (
+    <Jar
+      key={index}
+      x={(index + 0.5) * JAR_PITCH}
+      y={BASELINE_Y}
+      scale={1}
+      contentColor={jarColors[index]}
+    />
+  ));
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
@@ -30,22 +39,9 @@ export function ShelfIllustration({
           strokeLinecap="round"
           strokeLinejoin="round"
         >
-          {createRange(MAX_SHELF_ITEM_COUNT).map((index) => {
-            const color = jarColors[index];
-            return (
-              <G
-                key={index}
-                opacity={color === undefined ? EMPTY_JAR_OPACITY : 1}
-              >
-                <Jar
-                  x={(index + 0.5) * JAR_PITCH}
-                  y={BASELINE_Y}
-                  scale={1}
-                  contentColor={color}
-                />
-              </G>
-            );
-          })}
+          {jars.slice(0, items.length)}
+          {/* One group, because Android allocates a bitmap for each translucent group. */}
+          <G opacity={EMPTY_JAR_OPACITY}>{jars.slice(items.length)}</G>
           <Path d={`M1 ${BASELINE_Y}H${WIDTH - 1}`} strokeWidth={1.6} />
         </G>
       </Svg>
