@@ -46,19 +46,23 @@ export function EntryCard({ entry, dateLabel }: EntryCardProps): ReactNode {
       )}
       {hasFooter && (
         <View style={styles.footer}>
-          {entry.tagIds.slice(0, MAX_TAG_COUNT).map((cardId, index) => (
-            // Keyed by index so that FlashList can recycle the badges.
-            <NoteBadge
-              key={index}
-              cardId={cardId}
-              hasTintedBackground={entry.emotion !== null}
-            />
-          ))}
+          {entry.tagIds.length > 0 && (
+            <View style={styles.tags}>
+              {entry.tagIds.slice(0, MAX_TAG_COUNT).map((cardId, index) => (
+                // Keyed by index so that FlashList can recycle the badges.
+                <NoteBadge
+                  key={index}
+                  cardId={cardId}
+                  hasTintedBackground={entry.emotion !== null}
+                />
+              ))}
+            </View>
+          )}
           {entry.emotion !== null && (
             <AppText
               variant="label"
               color="onSurfaceVariant"
-              style={entry.tagIds.length > 0 && styles.trailingEmotion}
+              style={styles.emotion}
             >
               {formatEmotion(entry.emotion)}
             </AppText>
@@ -85,11 +89,11 @@ const styles = StyleSheet.create({
   // A date that needs more than the remaining width moves below the subject.
   subject: { flexBasis: '58%', flexGrow: 1 },
   footer: {
-    alignItems: 'center',
+    alignItems: 'flex-end',
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: 6,
     marginTop: SPACING.sm,
   },
-  trailingEmotion: { marginLeft: 'auto' },
+  tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  emotion: { paddingBottom: 5 },
 });

@@ -18,7 +18,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="sectionTitle">
+      <AppText role="heading" variant="sectionTitle" style={styles.title}>
         {title}
       </AppText>
       {detail !== undefined && (
@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: MIN_TOUCH_SIZE,
   },
+  title: { paddingVertical: SPACING.sm },
   // Cancels the button's padding, so that its label aligns with the margin.
   action: { marginHorizontal: -SPACING.md },
 });

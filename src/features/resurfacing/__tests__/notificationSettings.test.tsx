@@ -75,7 +75,9 @@ describe('with a pending schedule', () => {
   it('shows the next date in Settings', async () => {
     await pressButton('Settings');
 
-    expect(screen.getByText('Around 09:00 · next one tomorrow')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Around 09:00 · next one tomorrow'),
+    ).toBeOnTheScreen();
   });
 
   it('clears the schedule when switched off', async () => {

@@ -9,10 +9,8 @@ import {
 import { joinParts } from '../../../../domain/text/textFormat';
 import { AppText, HeroPanel, NoteList } from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
-import { SPACING } from '../../../../theme';
+import { getTitleVariant, SPACING } from '../../../../theme';
 import { BottleArt } from '../art/BottleArt';
-
-const MAX_LARGE_NAME_LENGTH = 40;
 
 interface BottleHeroProps {
   bottle: Bottle;
@@ -41,11 +39,7 @@ export function BottleHero({
       <View>
         <AppText
           role="heading"
-          variant={
-            bottle.name.length > MAX_LARGE_NAME_LENGTH
-              ? 'cardTitle'
-              : 'screenTitle'
-          }
+          variant={getTitleVariant(bottle.name)}
           isCentered
           selectable
         >

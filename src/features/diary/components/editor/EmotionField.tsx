@@ -9,8 +9,8 @@ import {
 } from '../../../../domain/diary/emotion';
 import type { Entry } from '../../../../domain/diary/entry';
 import {
+  AppButton,
   AppChip,
-  AppIconButton,
   ChipGroup,
   FormField,
   triggerHaptic,
@@ -61,9 +61,10 @@ export function EmotionField({
             ))}
           </ChipGroup>
           <View style={styles.removeButton}>
-            <AppIconButton
-              icon="close-circle-outline"
-              label="Remove feeling"
+            <AppButton
+              mode="text"
+              label="Remove"
+              accessibilityLabel="Remove feeling"
               onPress={() => onChange({ emotion: null, intensity: null })}
             />
           </View>
@@ -75,5 +76,5 @@ export function EmotionField({
 
 const styles = StyleSheet.create({
   intensities: { justifyContent: 'center' },
-  removeButton: { position: 'absolute', right: -10, top: -14 },
+  removeButton: { position: 'absolute', right: -12, top: -14 },
 });
