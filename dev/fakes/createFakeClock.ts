@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/services/clock';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   setTime: (timestamp: string) => void;
   setTimeZone: (timeZone: string) => void;
 }

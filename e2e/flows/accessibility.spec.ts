@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { SCENARIOS } from '../scenarios';
 import { expect, test } from '../support/fixtures';
 
-const RENDER_TIMEOUT_MS = 300;
+const RENDER_DELAY_MS = 300;
 /** Rendered wholly by react-native-paper-dates, which has no props to label its backdrop or date input. */
 const LIBRARY_STATE_NAMES = ['date-picker', 'time-picker'];
 const CONTROL_ROLES = [
@@ -48,7 +48,7 @@ for (const [scenarioName, runScenario] of SCENARIOS) {
         if (LIBRARY_STATE_NAMES.includes(stateName)) {
           return;
         }
-        await page.waitForTimeout(RENDER_TIMEOUT_MS);
+        await page.waitForTimeout(RENDER_DELAY_MS);
         expect.soft(await listUnlabelledControls(page), stateName).toEqual([]);
       },
     });

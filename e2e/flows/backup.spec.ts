@@ -10,16 +10,12 @@ async function downloadFile(page: Page, buttonName: RegExp) {
   return readFile(await (await downloadPromise).path(), 'utf8');
 }
 
-async function uploadFile(page: Page, text: string) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (
-    await chooserPromise
-  ).setFiles({
+function buildJsonFile(text: string) {
+  return {
     name: 'backup.json',
     mimeType: 'application/json',
     buffer: Buffer.from(text),
-  });
+  };
 }
 
 test.beforeEach(async ({ app }) => {
@@ -37,7 +33,7 @@ test('exports, erases and restores the diary without a request to another origin
   await app.pressButton('Erase everything');
 
   await app.pressButton('Restore a backup');
-  await uploadFile(page, firstExport);
+  await app.uploadFile(buildJsonFile(firstExport));
   await app.pressButton('Restore');
   await app.getText('Your backup is restored.').waitFor();
   await page.reload();
@@ -56,7 +52,7 @@ test('keeps the diary when a truncated backup is picked', async ({
 }) => {
   await app.pressButton(/^Import a backup/);
 
-  await uploadFile(page, BACKUP_V1_TEXT.slice(0, 900));
+  await app.uploadFile(buildJsonFile(BACKUP_V1_TEXT.slice(0, 900)));
   await app.getText('This file is cut short or damaged').waitFor();
   await page.reload();
 
@@ -72,4 +68,16 @@ test('exports the entries as CSV with a byte-order mark', async ({
   const csv = await downloadFile(page, /^Share Entries/);
 
   expect(csv).toMatch(/^\uFEFFid,subject,anchor,.*\r\n.*It smelled like/s);
+});
+
+test('does not erase on a double tap where the confirmation covers the Erase row', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  const { x, y, width, height } = await app.getButton(/^Erase/).boundingBox();
+
+  await page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 250 });
+
+  await expect(app.getButton('Erase everything')).toBeEnabled();
 });

@@ -47,9 +47,7 @@ test('restores a draft after a reload', async ({ app, page }) => {
   await app.pressButton('Write your first smell');
   await app.enterText('What did you smell?', 'Wet slate');
   // The queue is serial, so this resolves after the draft write.
-  await page.evaluate(async () =>
-    (await window.preview.services.openDatabase()).selectRows('SELECT 1'),
-  );
+  await app.executeSql('SELECT 1');
 
   await page.reload();
   await app.pressButton(/Finish your draft/);
@@ -79,9 +77,7 @@ test('loads further pages while the entry list scrolls', async ({
   page,
 }) => {
   await app.launchApp();
-  await page.evaluate(() =>
-    window.preview.loadGeneratedData({ seed: 'paging', entryCount: 150 }),
-  );
+  await app.loadGeneratedData({ entryCount: 150 });
   await page.getByTestId('entry-card').first().hover();
 
   await expect(async () => {

@@ -5,10 +5,12 @@ test.beforeEach(async ({ app }) => {
   await app.pressButton('Your year');
 });
 
-test('selects a week by a tap on the radial chart', async ({ page }) => {
+test('selects the nearest occurrence of a week by a tap on the radial chart', async ({
+  page,
+}) => {
   await page.getByRole('slider').click({ position: { x: 176, y: 50 } });
 
-  await expect(page.getByRole('slider')).toContainText('Week 1 ·');
+  await expect(page.getByRole('slider')).toContainText('20283–9 JanWeek 1 ·');
 });
 
 test('selects a week by a drag around the radial chart', async ({ page }) => {

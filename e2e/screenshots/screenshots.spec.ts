@@ -1,7 +1,7 @@
 import { SCENARIOS } from '../scenarios';
 import { test } from '../support/fixtures';
 
-const ANIMATION_TIMEOUT_MS = 900;
+const ANIMATION_DELAY_MS = 900;
 
 const VARIANTS = {
   light: {},
@@ -25,7 +25,7 @@ for (const [variantName, { fontScale, ...options }] of Object.entries(
           page,
           async captureState(stateName) {
             await page.mouse.move(0, 0);
-            await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+            await page.waitForTimeout(ANIMATION_DELAY_MS);
             await page.screenshot({
               path: `screenshots/${variantName}/${scenarioName}-${stateName}.png`,
             });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { countEntries } from '../../src/db/repositories/entryRepository';
+import { countEntries } from '../support/countEntries';
 import { getCarousel, startEntry } from '../support/diaryActions';
 import { flushUpdates, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { buildPantryShelf } from '../support/builders/buildPantryShelf';
 import { buildSessionRun } from '../support/builders/buildSessionRun';
 import {
-  pressButtons,
+  pressButtonsWithDelay,
   recordHit,
   recordMiss,
   renderTrainTab,
@@ -13,12 +13,12 @@ it('check 8: offers Resume with 2 rounds kept after a kill', async () => {
   const { relaunchOnTrainTab } = await renderTrainTab({
     runs: [buildSessionRun({ sessionDefId: 'foundations-06' })],
   });
-  await pressButtons(/^Eyes closed/, 'Begin');
+  await pressButtonsWithDelay(/^Eyes closed/, 'Begin');
   await recordHit('Coffee');
   await recordMiss('Lemon', 'Mint');
 
   await relaunchOnTrainTab();
-  await pressButtons('Resume Eyes closed, 2 of 4 rounds kept');
+  await pressButtonsWithDelay('Resume Eyes closed, 2 of 4 rounds kept');
 
   expect(screen.getByText('Round 3 of 4')).toBeVisible();
 });

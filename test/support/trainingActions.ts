@@ -7,7 +7,7 @@ import {
 import type { Entry } from '../../src/domain/diary/entry';
 import type { PantryShelf } from '../../src/domain/training/pantryShelf';
 import type { SessionRun } from '../../src/domain/training/sessionRun';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../src/features/training/components/DoubleTapGuard';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/shared/controls/useIsWithinDoubleTapInterval';
 import { buildSessionRun } from './builders/buildSessionRun';
 import { pressButton, pressByRole } from './interactions';
 import { renderApp } from './renderApp';
@@ -24,7 +24,7 @@ export async function skipDoubleTapInterval() {
 }
 
 /** Presses each button in turn, far enough apart not to count as a double tap. */
-export async function pressButtons(...names: (string | RegExp)[]) {
+export async function pressButtonsWithDelay(...names: (string | RegExp)[]) {
   for (const name of names) {
     await pressButton(name);
     await skipDoubleTapInterval();
@@ -72,16 +72,16 @@ export async function renderRunner(
 ) {
   const run = buildSessionRun({ status: 'inProgress', ...runOptions });
   const app = await renderTrainTab({ runs: [run], shelves });
-  await pressButtons(/^Resume \w/);
+  await pressButtonsWithDelay(/^Resume \w/);
   return app;
 }
 
 export async function recordHit(answer: string) {
   await pressByRole('radio', answer);
-  await pressButtons('Hit');
+  await pressButtonsWithDelay('Hit');
 }
 
 export async function recordMiss(answer: string, target: string) {
   await pressByRole('radio', answer);
-  await pressButtons('Miss', target);
+  await pressButtonsWithDelay('Miss', target);
 }

@@ -1,13 +1,14 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { buildEntry } from '../../../test/support/builders/buildEntry';
+import { countEntries } from '../../../test/support/countEntries';
 import {
   openTestConnection,
   openTestDatabase,
 } from '../../../test/support/sqliteConnection';
 import { createTemporaryPath } from '../../../test/support/temporaryFiles';
 import { UnsupportedSchemaVersionError } from '../initializeDatabase';
-import { countEntries, upsertEntries } from '../repositories/entryRepository';
+import { upsertEntries } from '../repositories/entryRepository';
 
 describe('initializeDatabase', () => {
   it('keeps the rows of a database that is opened again', async () => {

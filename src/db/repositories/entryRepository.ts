@@ -62,13 +62,6 @@ export function listEntries(
   );
 }
 
-export async function countEntries(executor: SqlExecutor): Promise<number> {
-  const [row] = await executor.selectRows<{ entryCount: number }>(
-    'SELECT count(*) AS entryCount FROM entries',
-  );
-  return row?.entryCount ?? 0;
-}
-
 /** Returns the number of entries in each `YYYY-MM` of yearMonths. */
 export async function countEntriesByMonth(
   executor: SqlExecutor,

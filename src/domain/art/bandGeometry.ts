@@ -10,7 +10,7 @@ const CENTER_Y = BAND_HEIGHT / 2;
 /** The offsets from CENTER_Y of the four control points of a cubic Bézier curve. */
 type Curve = [number, number, number, number];
 
-export interface BandPaths {
+interface BandPaths {
   fillPath: string;
   strokePath: string;
 }

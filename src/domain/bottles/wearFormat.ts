@@ -17,7 +17,7 @@ const DAYS_PER_MONTH = 30;
 const DAYS_PER_YEAR = 365;
 const MAX_PEAK_MONTH_COUNT = 2;
 
-function formatDuration(dayCount: number): string {
+function formatElapsedDays(dayCount: number): string {
   if (dayCount < DAYS_PER_MONTH) {
     return formatCount(dayCount, 'day');
   }
@@ -34,7 +34,7 @@ export function formatWearAge(
   return formatRelativeDate(
     wornOn,
     today,
-    () => `${formatDuration(countDaysBetween(wornOn, today))} ago`,
+    () => `${formatElapsedDays(countDaysBetween(wornOn, today))} ago`,
   );
 }
 

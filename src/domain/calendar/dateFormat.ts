@@ -57,7 +57,7 @@ export function getWeekdayName(date: CalendarDate): string {
 }
 
 /** Example: `14 Oct`. */
-export function formatDayMonth(date: CalendarDate): string {
+function formatDayMonth(date: CalendarDate): string {
   return `${parseDate(date).day} ${abbreviateName(getMonthName(date))}`;
 }
 

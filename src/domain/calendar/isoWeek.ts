@@ -9,7 +9,7 @@ import {
   type CalendarDate,
 } from './calendarDate';
 
-export interface IsoWeek {
+interface IsoWeek {
   weekYear: number;
   weekNumber: number;
 }

@@ -36,6 +36,10 @@ export function isDraftEmpty(draft: EntryDraft): boolean {
   return JSON.stringify(draft) === JSON.stringify(emptyDraft);
 }
 
+export function formatDraftTitle(draft: EntryDraft): string {
+  return draft.subject.trim() || 'A smell without a name yet';
+}
+
 /** Appends name to people unless it is blank or already present in any letter case. */
 export function addPerson(people: string[], name: string): string[] {
   const person = sanitizeText(name);

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../calendar/calendarDate';
 import { getLocalDate } from '../calendar/timestamp';
 import type { Round, SessionRun } from '../training/sessionRun';
 
-export interface Retention {
+interface Retention {
   gapMs: number;
   itemName: string;
   /** The date of recalledAt. */

@@ -5,7 +5,7 @@ import {
   listScoredRounds,
   type Score,
 } from '../training/accuracy';
-import type { SessionRun } from '../training/sessionRun';
+import { getRunEndTimestamp, type SessionRun } from '../training/sessionRun';
 
 export interface RunScore extends Score {
   run: SessionRun;
@@ -24,8 +24,7 @@ export function listScoredRuns(runs: readonly SessionRun[]): SessionRun[] {
 export function listRunScores(scoredRuns: readonly SessionRun[]): RunScore[] {
   return scoredRuns
     .map((run) => {
-      // An imported run can be completed without a finishedAt.
-      const timestamp = run.finishedAt ?? run.startedAt;
+      const timestamp = getRunEndTimestamp(run);
       return {
         run,
         date: getLocalDate(timestamp),

@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate } from '../calendar/calendarDate';
 import type { FirstUseDates } from '../lexicon/cardUsage';
 
-export interface VocabularyPoint {
+interface VocabularyPoint {
   date: CalendarDate;
   cardCount: number;
 }

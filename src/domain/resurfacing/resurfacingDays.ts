@@ -12,7 +12,7 @@ import {
 } from './dateMatches';
 import { listAnniversaryMonthDays } from './matchEntryDate';
 
-export interface ResurfacingDay {
+interface ResurfacingDay {
   date: CalendarDate;
   matches: DateMatches;
 }

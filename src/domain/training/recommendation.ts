@@ -41,6 +41,9 @@ function findShelfSession(
       ({ definition }) => getDefaultShelfId(definition) === shelf.id,
     ) ??
     startableStates[0] ??
+    pantryStates.find(
+      ({ isUnlocked, activeRun }) => isUnlocked && activeRun === null,
+    ) ??
     getItemAt(pantryStates, 0)
   );
 }

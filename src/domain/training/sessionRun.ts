@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { Timestamp } from '../calendar/timestamp';
 import { idSchema, timestampSchema } from '../validation/fieldSchemas';
 import { itemNameSchema, itemNamesSchema, shelfIdSchema } from './pantryShelf';
 import { isSessionDefinitionId } from './sessionDefinitions';
@@ -33,3 +34,8 @@ export const sessionRunSchema = v.object({
 
 export type Round = v.InferOutput<typeof roundSchema>;
 export type SessionRun = v.InferOutput<typeof sessionRunSchema>;
+
+/** An imported run can be completed without a finishedAt. */
+export function getRunEndTimestamp(run: SessionRun): Timestamp {
+  return run.finishedAt ?? run.startedAt;
+}

@@ -10,7 +10,7 @@ import {
   SESSION_DEFINITIONS,
   type SessionDefinition,
 } from './sessionDefinitions';
-import type { SessionRun } from './sessionRun';
+import { getRunEndTimestamp, type SessionRun } from './sessionRun';
 
 export interface SessionState {
   definition: SessionDefinition;
@@ -86,7 +86,7 @@ export function countCompletedSessions(
 }
 
 function getEndEpochMs(run: SessionRun): number {
-  return Date.parse(run.finishedAt ?? run.startedAt);
+  return Date.parse(getRunEndTimestamp(run));
 }
 
 /** Returns the session that completedRun unlocked, or null when it is a replay or ends its track. */

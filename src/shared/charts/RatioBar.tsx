@@ -1,14 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { ANIMATION_DURATION_MS, mixColors, RADIUS, SPACING } from '../../theme';
+import { mixColors, RADIUS, SPACING } from '../../theme';
 import { AppText } from '../text/AppText';
+import { useAnimatedRatio } from './useAnimatedRatio';
 
 const TRACK_TINT_RATIO = 0.26;
 
@@ -24,14 +21,10 @@ interface RatioBarProps {
 export function RatioBar({ ratio, color, label }: RatioBarProps): ReactNode {
   const { colors } = useTheme();
   const trackColor = mixColors(colors.surface, color, TRACK_TINT_RATIO);
-  const animatedRatio = useSharedValue(0);
+  const animatedRatio = useAnimatedRatio(ratio);
   const fillStyle = useAnimatedStyle(() => ({
     width: `${animatedRatio.get() * 100}%`,
   }));
-
-  useEffect(() => {
-    animatedRatio.set(withTiming(ratio, { duration: ANIMATION_DURATION_MS }));
-  }, [animatedRatio, ratio]);
 
   return (
     <View style={styles.row}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button, useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_SIZE, RADIUS, TYPOGRAPHY, type IconName } from '../../theme';
+import { MIN_TOUCH_SIZE, RADIUS, TYPOGRAPHY } from '../../theme';
 
 /** Paper truncates a label to one line, so it must not outgrow a narrow screen. */
 const MAX_FONT_SCALE = 1.4;
@@ -12,7 +12,6 @@ interface AppButtonProps {
   onPress: () => void;
   mode?: 'contained' | 'contained-tonal' | 'text';
   size?: 'medium' | 'large';
-  icon?: IconName;
   isDestructive?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -24,7 +23,6 @@ export function AppButton({
   onPress,
   mode = 'contained',
   size = 'medium',
-  icon,
   isDestructive = false,
   isDisabled = false,
   accessibilityLabel,
@@ -40,7 +38,6 @@ export function AppButton({
   return (
     <Button
       mode={mode}
-      icon={icon}
       disabled={isDisabled}
       onPress={() => onPress()}
       accessibilityLabel={accessibilityLabel ?? label}

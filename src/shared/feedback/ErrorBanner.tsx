@@ -19,12 +19,7 @@ export function ErrorBanner({ message, onRetry }: ErrorBannerProps): ReactNode {
   return (
     <View style={[styles.banner, { backgroundColor: colors.errorContainer }]}>
       <AppIcon name="alert-circle-outline" color={colors.error} />
-      <AppText
-        role="alert"
-
-        variant="caption"
-        style={styles.message}
-      >
+      <AppText role="alert" variant="caption" style={styles.message}>
         {message}
       </AppText>
       {onRetry && (

@@ -57,6 +57,8 @@ export function DatePicker({
       label={title}
       saveLabel="Done"
       startWeekOnMonday
+      // The picker's text input confirms the previous date when the typed one is invalid.
+      inputEnabled={false}
       date={toPickerDate(date)}
       startYear={MIN_YEAR}
       endYear={Math.max(getYear(date), getYear(maxDate))}

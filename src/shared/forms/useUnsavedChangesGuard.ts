@@ -29,8 +29,8 @@ export function useUnsavedChangesGuard(
   } | null>(null);
 
   usePreventRemove(isDirty && exitRequest === null, ({ data: { action } }) => {
-    // A notification press pops to the tabs, where an autosaved draft is offered again.
-    if (isAutosaved && action.type === 'POP_TO') {
+    // A notification press returns to the tabs, where an autosaved draft is offered again.
+    if (isAutosaved && ['POP_TO', 'RESET'].includes(action.type)) {
       navigation.dispatch(action);
     } else {
       setBlockedAction(action);

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useAppStore } from '../../store/StoreContext';
 
-export const WRITE_FAILURE_MESSAGE = 'That could not be saved.';
+const WRITE_FAILURE_MESSAGE = 'That could not be saved.';
 
 export interface AsyncAction<Parameters extends unknown[]> {
   /** Ignored while an earlier call is pending, so a double tap runs once. */

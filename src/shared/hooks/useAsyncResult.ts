@@ -46,6 +46,9 @@ export function useAsyncResult<Data>(
     data: state.data,
     error: state.error,
     hasFailed: state.hasFailed,
-    retry: () => setAttemptCount((count) => count + 1),
+    retry() {
+      setState({ hasFailed: false });
+      setAttemptCount((count) => count + 1);
+    },
   };
 }

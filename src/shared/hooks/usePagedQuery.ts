@@ -8,7 +8,7 @@ import type { QueryResult } from './useQuery';
 
 export const PAGE_ROW_COUNT = 40;
 
-export interface PagedQueryResult<Item> extends QueryResult<Item[]> {
+interface PagedQueryResult<Item> extends QueryResult<Item[]> {
   loadNextPage: () => void;
 }
 

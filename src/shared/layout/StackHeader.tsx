@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../theme';
 import { AppIconButton } from '../controls/AppIconButton';
+import { DoubleTapOverlay } from '../controls/DoubleTapOverlay';
 import { useAppNavigation } from '../navigation/routes';
 import { AppText } from '../text/AppText';
 
@@ -20,6 +22,7 @@ export function StackHeader({
   children,
 }: StackHeaderProps): ReactNode {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   return (
     <View style={styles.header}>
       <AppIconButton
@@ -40,6 +43,7 @@ export function StackHeader({
         )}
       </View>
       {children}
+      {isFocused && <DoubleTapOverlay />}
     </View>
   );
 }

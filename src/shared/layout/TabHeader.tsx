@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE, SCREEN_MARGIN, SPACING } from '../../theme';
 import { AppIconButton } from '../controls/AppIconButton';
+import { DoubleTapOverlay } from '../controls/DoubleTapOverlay';
 import { useAppNavigation } from '../navigation/routes';
 import { AppText } from '../text/AppText';
 
@@ -19,6 +21,7 @@ export function TabHeader({
   children,
 }: TabHeaderProps): ReactNode {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -39,6 +42,7 @@ export function TabHeader({
         label="Settings"
         onPress={() => navigation.navigate('Settings')}
       />
+      {isFocused && <DoubleTapOverlay />}
     </View>
   );
 }

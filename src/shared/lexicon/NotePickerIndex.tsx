@@ -25,6 +25,7 @@ export function NotePickerIndex({
   onToggle,
   onSelectFamily,
 }: NotePickerIndexProps): ReactNode {
+  // The picker works without recent cards, so a failed read shows none.
   const recentTagIds = useQuery('entries', listRecentTagIds).data ?? [];
   // Fixed at mount, so that a chip does not move or vanish when it is toggled.
   const [initialIds] = useState(selectedIds);

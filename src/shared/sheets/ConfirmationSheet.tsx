@@ -17,11 +17,9 @@ interface ConfirmationSheetProps extends SheetControlProps {
   onConfirm: () => Promise<void>;
 }
 
-/** Asks before a destructive action. */
-export function ConfirmationSheet({
-  isOpen,
+/** Mounted only while the sheet is open, so a failure does not show at the next opening. */
+function ConfirmationContent({
   onClose,
-  title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
@@ -33,7 +31,7 @@ export function ConfirmationSheet({
   }, null);
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+    <>
       <AppText color="onSurfaceVariant">{message}</AppText>
       {confirmAction.hasFailed && (
         <ErrorBanner message="That did not work. Try again." />
@@ -53,6 +51,15 @@ export function ConfirmationSheet({
           onPress={onClose}
         />
       </View>
+    </>
+  );
+}
+
+/** Asks before a destructive action. */
+export function ConfirmationSheet(props: ConfirmationSheetProps): ReactNode {
+  return (
+    <Sheet isOpen={props.isOpen} onClose={props.onClose} title={props.title}>
+      <ConfirmationContent {...props} />
     </Sheet>
   );
 }

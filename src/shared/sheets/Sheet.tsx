@@ -10,6 +10,7 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
+  ANIMATION_DURATION_MS,
   MAX_CONTENT_WIDTH,
   MIN_TOUCH_SIZE,
   RADIUS,
@@ -21,6 +22,7 @@ import { useBottomPadding } from '../layout/useBottomPadding';
 import { AppText } from '../text/AppText';
 import { useModalControl } from './useModalControl';
 
+const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 const FULL_HEIGHT_SNAP_POINTS = ['92%'];
 
 export interface SheetControlProps {
@@ -79,6 +81,7 @@ export function Sheet({
       accessible={false}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
       topInset={insets.top}
       backdropComponent={SheetBackdrop}

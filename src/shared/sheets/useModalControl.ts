@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
 import { useAppStore } from '../../store/StoreContext';
+import { useAppNavigation } from '../navigation/routes';
 
 interface ModalControlProps extends Pick<
   BottomSheetModalProps,
@@ -14,7 +15,7 @@ interface ModalControlProps extends Pick<
   ref: Ref<BottomSheetModal>;
 }
 
-/** Returns the props that make a BottomSheetModal follow isOpen and close on Android Back. */
+/** Returns the props that make a BottomSheetModal follow isOpen and close on Android Back or when its screen loses focus. */
 export function useModalControl(
   isOpen: boolean,
   onClose: () => void,
@@ -22,7 +23,8 @@ export function useModalControl(
   const registerOpenSheet = useAppStore((state) => state.registerOpenSheet);
   const modalRef = useRef<BottomSheetModal>(null);
   const [isPresented, setIsPresented] = useState(false);
-  const handleBackPress = useEffectEvent(onClose);
+  const navigation = useAppNavigation();
+  const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
     if (!isOpen) {
@@ -34,15 +36,19 @@ export function useModalControl(
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        handleBackPress();
+        closeSheet();
         return true;
       },
     );
+    const removeBlurListener = navigation.addListener('blur', () =>
+      closeSheet(),
+    );
     return () => {
       subscription.remove();
+      removeBlurListener();
       unregisterSheet();
     };
-  }, [isOpen, registerOpenSheet]);
+  }, [isOpen, navigation, registerOpenSheet]);
 
   // Calling dismiss before the modal is presented prevents it from opening again.
   useEffect(() => {

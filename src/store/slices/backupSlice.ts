@@ -74,6 +74,9 @@ export function createBackupSlice(context: SliceContext): BackupSlice {
     // Before purgeDeletedData, which needs free disk space.
     await fileService.deleteCachedFiles();
     await purgeDeletedData(database);
+    if (getState().hasScheduleRebuildFailed) {
+      throw new Error('rebuildNotificationSchedule failed after the erase');
+    }
   }
 
   return {

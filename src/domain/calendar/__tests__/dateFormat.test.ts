@@ -1,4 +1,9 @@
-import { formatLongDate, formatRelativeDate, formatTime } from '../dateFormat';
+import {
+  formatCompactDate,
+  formatLongDate,
+  formatRelativeDate,
+  formatTime,
+} from '../dateFormat';
 
 it.each([
   ['00:05', '12:05 am'],
@@ -18,4 +23,11 @@ it.each([
   ['2026-12-30', '30 Dec 2026'],
 ])('formats %s relative to 2027-01-01 as %s', (date, expected) => {
   expect(formatRelativeDate(date, '2027-01-01')).toBe(expected);
+});
+
+it.each([
+  ['2027-01-09', '9 Jan'],
+  ['2026-12-31', '31 Dec 2026'],
+])('formats %s as %s in 2027', (date, expectedText) => {
+  expect(formatCompactDate(date, '2027-10-14')).toBe(expectedText);
 });

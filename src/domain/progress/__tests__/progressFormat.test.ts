@@ -1,4 +1,3 @@
-import { formatCompactDate } from '../../calendar/dateFormat';
 import { formatDuration } from '../progressFormat';
 
 it.each([
@@ -11,11 +10,4 @@ it.each([
   [172_800, '2 days'],
 ])('formats %d seconds as %s', (seconds, expectedText) => {
   expect(formatDuration(seconds * 1000)).toBe(expectedText);
-});
-
-it.each([
-  ['2027-01-09', '9 Jan'],
-  ['2026-12-31', '31 Dec 2026'],
-])('formats %s as %s in 2027', (date, expectedText) => {
-  expect(formatCompactDate(date, '2027-10-14')).toBe(expectedText);
 });

@@ -1,4 +1,3 @@
-import { formatEntryAge } from '../matchFormat';
 import { getNextResurfacingDate } from '../resurfacingDays';
 
 it.each([
@@ -9,12 +8,4 @@ it.each([
   ['2040-06-11', '2027-01-01', '2041-06-10'],
 ])('getNextResurfacingDate(%s, %s) is %s', (entryDate, startDate, expected) => {
   expect(getNextResurfacingDate(entryDate, startDate)).toBe(expected);
-});
-
-it.each([
-  ['2024-05-01', null],
-  ['2025-05-01', '1 year on'],
-  ['2025-10-09', '2 years on'],
-])('formatEntryAge(2023-10-14, %s) is %s', (date, expected) => {
-  expect(formatEntryAge('2023-10-14', date)).toBe(expected);
 });

@@ -103,3 +103,26 @@ it('reports a failed draft write', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/not being kept/);
 });
+
+it.each([
+  ['Finish that one first', 'Bonfire'],
+  ['Discard it and start anew', ''],
+])(
+  'resolves a conflict with the stored draft through "%s"',
+  async (buttonName, expectedSubject) => {
+    const { relaunchApp } = await renderApp({
+      entries: [buildEntry({ tagIds: ['rose'] })],
+    });
+    await startEntry('Bonfire');
+    await relaunchApp();
+    await openFirstEntry();
+    await pressButton('Rose');
+    await pressButton('Write with this note');
+
+    await pressButton(buttonName);
+
+    expect(screen.getByLabelText('What did you smell?')).toHaveDisplayValue(
+      expectedSubject,
+    );
+  },
+);

@@ -6,13 +6,13 @@ import {
   COMMENT_MAX_LENGTH,
   entryCommentSchema,
 } from '../../../domain/diary/entryComment';
-import { validateRecord } from '../../../domain/validation/validateRecord';
 import { getCurrentTimestamp } from '../../../services/clock';
 import {
   AppText,
   EditorScreen,
   getEmotionAccent,
   QuoteField,
+  useRecordValidation,
   type ScreenProps,
 } from '../../../shared';
 import { useAppStore, useDependencies } from '../../../store/StoreContext';
@@ -36,11 +36,13 @@ export function EntryCommentEditorScreen({
       },
   );
   const [text, setText] = useState(initialComment.text);
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
-  const { record, fieldErrors } = validateRecord(entryCommentSchema, {
-    ...initialComment,
-    text,
-  });
+  const { record, fieldErrors, showErrors } = useRecordValidation(
+    entryCommentSchema,
+    {
+      ...initialComment,
+      text,
+    },
+  );
 
   const deleteOptions = comment && {
     recordName: 'line',
@@ -56,7 +58,7 @@ export function EntryCommentEditorScreen({
           title={comment ? 'Edit line' : 'Add a line'}
           record={record}
           isDirty={text !== initialComment.text}
-          onInvalid={() => setAreErrorsVisible(true)}
+          onInvalid={showErrors}
           onSave={saveEntryComment}
           onSaved={() => navigation.goBack()}
           deleteOptions={deleteOptions}
@@ -76,7 +78,7 @@ export function EntryCommentEditorScreen({
             value={text}
             maxLength={COMMENT_MAX_LENGTH}
             accentColor={getEmotionAccent(entry.emotion)}
-            errorMessage={areErrorsVisible ? fieldErrors.text : undefined}
+            errorMessage={fieldErrors.text}
             autoFocus
             onChangeText={setText}
           />

@@ -1,81 +1,26 @@
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 
-import { addYears } from '../../../domain/calendar/calendarDate';
-import { getLocalDate, getLocalTime } from '../../../domain/calendar/timestamp';
-import { replaceLocalDateTime } from '../../../domain/calendar/timeZone';
-import { removeDuplicates } from '../../../domain/collections/arrays';
-import {
-  createEmptyDraft,
-  isDraftEmpty,
-  type EntryDraft,
-} from '../../../domain/diary/entryDraft';
-import { getCurrentTimestamp, type Clock } from '../../../services/clock';
 import type { ScreenProps } from '../../../shared';
-import { useAppStore, useDependencies } from '../../../store/StoreContext';
-import { EntryEditor } from '../components/editor/EntryEditor';
+import { useAppStore } from '../../../store/StoreContext';
+import { DraftConflict } from '../components/editor/DraftConflict';
+import { NewEntryEditor } from '../components/editor/NewEntryEditor';
 
-/** Returns an empty draft dated now or, when isBackdated, one year ago. */
-function createNewDraft(clock: Clock, isBackdated: boolean): EntryDraft {
-  const now = getCurrentTimestamp(clock);
-  const draft = createEmptyDraft(randomUUID(), now);
-  if (!isBackdated) {
-    return draft;
-  }
-  const target = {
-    date: addYears(getLocalDate(now), -1),
-    time: getLocalTime(now),
-  };
-  return {
-    ...draft,
-    occurredAt: replaceLocalDateTime(now, target, clock.getTimeZone()),
-  };
-}
-
-/** Continues the stored draft if there is one, and stores every change to it. */
 export function EntryCreateScreen({
   route,
 }: ScreenProps<'EntryCreate'>): ReactNode {
-  const { tagId, isBackdated = false } = route.params ?? {};
-  const { clock } = useDependencies();
   const storedDraft = useAppStore((state) => state.entryDraft);
-  const saveEntryDraft = useAppStore((state) => state.saveEntryDraft);
-  const deleteEntryDraft = useAppStore((state) => state.deleteEntryDraft);
-  const [hasUserInput, setHasUserInput] = useState(storedDraft !== null);
-  const [autosaveStatus, setAutosaveStatus] = useState<'saved' | 'failed'>(
-    'saved',
+  // Params ask for a particular new entry, and only one draft can be stored.
+  const [conflictingDraft, setConflictingDraft] = useState(
+    route.params === undefined ? null : storedDraft,
   );
-  const [draft, setDraft] = useState(() => {
-    const baseDraft = storedDraft ?? createNewDraft(clock, isBackdated);
-    return tagId === undefined
-      ? baseDraft
-      : {
-          ...baseDraft,
-          tagIds: removeDuplicates([...baseDraft.tagIds, tagId]),
-        };
-  });
 
-  function handleChange(nextDraft: EntryDraft): void {
-    setDraft(nextDraft);
-    setHasUserInput(true);
-    const write = isDraftEmpty(nextDraft)
-      ? deleteEntryDraft()
-      : saveEntryDraft(nextDraft);
-    write.then(
-      () => setAutosaveStatus('saved'),
-      () => setAutosaveStatus('failed'),
+  if (conflictingDraft !== null) {
+    return (
+      <DraftConflict
+        draft={conflictingDraft}
+        onDiscarded={() => setConflictingDraft(null)}
+      />
     );
   }
-
-  return (
-    <EntryEditor
-      title="New smell"
-      draft={draft}
-      isDirty={hasUserInput && !isDraftEmpty(draft)}
-      opensDatePicker={isBackdated && storedDraft === null}
-      autosaveStatus={autosaveStatus}
-      onChange={handleChange}
-      onDiscard={deleteEntryDraft}
-    />
-  );
+  return <NewEntryEditor {...route.params} />;
 }

@@ -7,6 +7,8 @@ import { EntryEditor } from '../components/editor/EntryEditor';
 import { EntryLoader } from '../components/EntryLoader';
 import { useEntryDeletion } from '../hooks/useEntryDeletion';
 
+const EDITOR_AND_DETAIL_COUNT = 2;
+
 function ExistingEntryEditor({ entry }: { entry: Entry }): ReactNode {
   const navigation = useAppNavigation();
   const deletion = useEntryDeletion(entry.id);
@@ -18,7 +20,10 @@ function ExistingEntryEditor({ entry }: { entry: Entry }): ReactNode {
       draft={draft}
       isDirty={JSON.stringify(draft) !== JSON.stringify(initialDraft)}
       onChange={setDraft}
-      deleteOptions={{ ...deletion, onDeleted: () => navigation.popToTop() }}
+      deleteOptions={{
+        ...deletion,
+        onDeleted: () => navigation.pop(EDITOR_AND_DETAIL_COUNT),
+      }}
     />
   );
 }

@@ -10,6 +10,7 @@ import {
 import {
   AppChip,
   ChipScroller,
+  combineQueries,
   EmptyState,
   EntryRowList,
   NoResultsIllustration,
@@ -26,7 +27,7 @@ import { SPACING } from '../../../theme';
 export function EntrySearchScreen(): ReactNode {
   const listRef = useRef<FlashListRef<EntryListRow>>(null);
   const [filter, setFilter] = useState<EntryFilter>({});
-  const years = useQuery('entries', listEntryYears).data ?? [];
+  const yearsQuery = useQuery('entries', listEntryYears);
   const entriesQuery = usePagedQuery('entries', listEntries, filter);
 
   function updateFilter(changes: EntryFilter): void {
@@ -48,7 +49,7 @@ export function EntrySearchScreen(): ReactNode {
           isSelected={filter.year === undefined}
           onPress={() => updateFilter({ year: undefined })}
         />
-        {years.map((year) => (
+        {yearsQuery.data?.map((year) => (
           <AppChip
             key={year}
             label={String(year)}
@@ -57,8 +58,8 @@ export function EntrySearchScreen(): ReactNode {
           />
         ))}
       </ChipScroller>
-      <QueryBoundary query={entriesQuery}>
-        {(entries) => (
+      <QueryBoundary query={combineQueries(entriesQuery, yearsQuery)}>
+        {([entries]) => (
           <EntryRowList
             ref={listRef}
             testID="search-results"

@@ -1,11 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { listRunScores } from '../../../domain/progress/scoredRuns';
 import type { SessionRun } from '../../../domain/training/sessionRun';
-import { useBottomPadding } from '../../../shared';
-import { SCREEN_MARGIN, SPACING } from '../../../theme';
+import { ScrollContent } from '../../../shared';
+import { SPACING } from '../../../theme';
 import { AccuracyCard } from './cards/AccuracyCard';
 import { MissedItemsCard } from './cards/MissedItemsCard';
 import { RetentionCard } from './cards/RetentionCard';
@@ -17,15 +17,11 @@ export function ProgressCards({
 }: {
   scoredRuns: readonly SessionRun[];
 }): ReactNode {
-  const bottomPadding = useBottomPadding();
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      contentContainerStyle={[styles.content, bottomPadding]}
-    >
+    <ScrollContent ref={scrollViewRef}>
       {/* A new key moves the selection to the run that has just finished. */}
       <AccuracyCard
         key={scoredRuns.length}
@@ -37,15 +33,10 @@ export function ProgressCards({
       </View>
       <ShelfAccuracyCard scoredRuns={scoredRuns} />
       <MissedItemsCard scoredRuns={scoredRuns} />
-    </ScrollView>
+    </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SPACING.xs,
-  },
   statRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 });

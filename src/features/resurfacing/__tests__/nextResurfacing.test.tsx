@@ -73,3 +73,11 @@ it('keeps an entry in the list but not in the carousel when its switch is off', 
   expect(screen.getByTestId('entry-card')).toBeOnTheScreen();
   expect(screen.queryByTestId('resurfacing-carousel')).toBeNull();
 });
+
+it('links to the year overview when no entry has resurfacing enabled', async () => {
+  await renderApp({ entries: [buildEntry({ isResurfacingEnabled: false })] });
+
+  await pressButton(/Nothing is set to return/);
+
+  expect(screen.getByTestId('year-overview')).toBeOnTheScreen();
+});

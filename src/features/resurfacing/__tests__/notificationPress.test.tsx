@@ -68,6 +68,24 @@ it('keeps an open draft', async () => {
   expect(screen.getByDisplayValue('Bonfire')).toBeOnTheScreen();
 });
 
+it('keeps an open draft when the year overview opens', async () => {
+  await startEntry('Bonfire');
+
+  await pressNotification(SUNDAY);
+  await pressButton('Back');
+
+  expect(screen.getByText('Finish your draft')).toBeOnTheScreen();
+});
+
+it('closes an open sheet', async () => {
+  await pressButton('Settings');
+  await pressButton(/^Erase/);
+
+  await pressNotification(SUNDAY);
+
+  expect(screen.queryByText('Erase everything?')).toBeNull();
+});
+
 it('asks before leaving unsaved edits to an existing entry', async () => {
   await openFirstEntry();
   await pressButton('Edit');

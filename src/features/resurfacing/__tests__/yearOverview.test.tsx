@@ -36,6 +36,9 @@ describe('with matches today', () => {
 
   it('omits an entry whose resurfacing is disabled', () => {
     expect(screen.queryByText('Hospital')).toBeNull();
+  });
+
+  it('counts only entries whose resurfacing is enabled', () => {
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: 'Week 41, 11–17 Oct, 2 smells',
     });

@@ -8,12 +8,14 @@ import {
 import { getIsoWeek, getIsoWeekStart } from '../../../domain/calendar/isoWeek';
 import { triggerHaptic } from '../../../shared';
 
-export interface DateSelection {
+const MAX_WEEK_NUMBER = 53;
+
+interface DateSelection {
   date: CalendarDate;
   /** The week-year that selectWeek counts from. */
   chartYear: number;
   selectDate: (date: CalendarDate) => void;
-  /** Keeps the weekday, and keeps chartYear even when week 53 is in a later year. */
+  /** Selects the nearest occurrence of weekNumber. A week 53 in a later year does not move chartYear. */
   selectWeek: (weekNumber: number) => void;
 }
 
@@ -31,15 +33,16 @@ export function useDateSelection(initialDate: CalendarDate): DateSelection {
     },
 
     selectWeek(weekNumber) {
-      if (weekNumber !== getIsoWeek(date).weekNumber) {
-        triggerHaptic('selection');
-        setDate(
-          addDays(
-            getIsoWeekStart(chartYear, weekNumber),
-            getWeekdayIndex(date),
-          ),
-        );
+      const weekDifference = getIsoWeek(date).weekNumber - weekNumber;
+      if (weekDifference === 0) {
+        return;
       }
+      const year = chartYear + Math.round(weekDifference / MAX_WEEK_NUMBER);
+      triggerHaptic('selection');
+      setChartYear(year);
+      setDate(
+        addDays(getIsoWeekStart(year, weekNumber), getWeekdayIndex(date)),
+      );
     },
   };
 }

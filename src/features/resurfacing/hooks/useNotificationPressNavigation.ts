@@ -1,5 +1,7 @@
+import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { getItemAt } from '../../../domain/collections/arrays';
 import { getCurrentDate } from '../../../services/clock';
 import { useAppNavigation } from '../../../shared';
 import { useDependencies } from '../../../store/StoreContext';
@@ -18,7 +20,17 @@ export function useNotificationPressNavigation(): void {
             params: { scrollsToTop: true },
           });
         } else {
-          navigation.push('YearOverview', { date });
+          // Replaces the screens above the tabs, so that no editor stays open underneath.
+          const tabsRoute = getItemAt(navigation.getState().routes, 0);
+          navigation.dispatch(
+            CommonActions.reset({
+              index: 1,
+              routes: [
+                { key: tabsRoute.key, name: 'Tabs' },
+                { name: 'YearOverview', params: { date } },
+              ],
+            }),
+          );
         }
       }),
     [clock, navigation, notificationScheduler],

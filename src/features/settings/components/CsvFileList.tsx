@@ -11,11 +11,11 @@ import {
   IconTile,
   ListRow,
   RowGroup,
+  ScrollContent,
   useAsyncAction,
 } from '../../../shared';
 import type { CsvExport } from '../../../store/backup/exportFiles';
 import { useDependencies } from '../../../store/StoreContext';
-import { ScrollContent } from './ScrollContent';
 import { TABLE_STYLES } from './tableStyles';
 
 export function CsvFileList({

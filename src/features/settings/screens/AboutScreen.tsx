@@ -10,13 +10,13 @@ import {
   ListRow,
   RowGroup,
   Screen,
+  ScrollContent,
   StackHeader,
   useAppNavigation,
 } from '../../../shared';
 import { SPACING } from '../../../theme';
 import { AppLogo } from '../components/AppLogo';
 import { PrivacyStatement } from '../components/PrivacyStatement';
-import { ScrollContent } from '../components/ScrollContent';
 import { Section } from '../components/Section';
 
 export function AboutScreen(): ReactNode {

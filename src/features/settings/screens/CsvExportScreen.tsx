@@ -9,17 +9,15 @@ import {
 import { useAppStore } from '../../../store/StoreContext';
 import { CsvFileList } from '../components/CsvFileList';
 import { TaskProgress } from '../components/TaskProgress';
-import { useTaskPercent } from '../hooks/useTaskPercent';
 
 function CsvExportContent(): ReactNode {
   const exportCsvFiles = useAppStore((state) => state.exportCsvFiles);
   const result = useAsyncResult('csvExport', exportCsvFiles);
-  const isRunning = useTaskPercent('csvExport') !== null;
 
   if (result.data !== undefined) {
     return <CsvFileList csvExports={result.data} />;
   }
-  if (result.hasFailed && !isRunning) {
+  if (result.hasFailed) {
     return (
       <FailureState
         title="The spreadsheets could not be made"

@@ -5,10 +5,10 @@ import { getItemAt } from '../../../domain/collections/arrays';
 import {
   AppText,
   Screen,
+  ScrollContent,
   StackHeader,
   type ScreenProps,
 } from '../../../shared';
-import { ScrollContent } from '../components/ScrollContent';
 
 export function FontLicenseScreen({
   route,

@@ -6,6 +6,7 @@ import {
   ListRow,
   RowGroup,
   Screen,
+  ScrollContent,
   StackHeader,
   useAppNavigation,
   useDisclosure,
@@ -14,7 +15,6 @@ import { useAppStore } from '../../../store/StoreContext';
 import { NotificationSettings } from '../../resurfacing';
 import { AppLogo } from '../components/AppLogo';
 import { DataSettings } from '../components/menu/DataSettings';
-import { ScrollContent } from '../components/ScrollContent';
 import { Section } from '../components/Section';
 import { TaskProgress } from '../components/TaskProgress';
 import { useDataReplacement } from '../hooks/useDataReplacement';

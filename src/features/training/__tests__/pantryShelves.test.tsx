@@ -11,7 +11,7 @@ import {
   pressByRole,
 } from '../../../../test/support/interactions';
 import {
-  pressButtons,
+  pressButtonsWithDelay,
   renderTrainTab,
 } from '../../../../test/support/trainingActions';
 import type { SessionRun } from '../../../domain/training/sessionRun';
@@ -29,7 +29,7 @@ async function renderShelfEditor(itemCount: number, runs: SessionRun[] = []) {
     shelves: [buildPantryShelf(1, itemCount)],
     runs,
   });
-  await pressButtons(/Your shelves/, /^Shelf 1,/);
+  await pressButtonsWithDelay(/Your shelves/, /^Shelf 1,/);
   return app;
 }
 
@@ -41,7 +41,7 @@ it.each([
 ])('describes a shelf of %i items as "%s"', async (itemCount, expectedText) => {
   await renderPantryTrack({ shelves: [buildPantryShelf(1, itemCount)] });
 
-  await pressButtons(/Your shelves/);
+  await pressButtonsWithDelay(/Your shelves/);
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });
@@ -50,7 +50,7 @@ it('adds a suggestion once on a double tap', async () => {
   const { listStoredShelves } = await renderShelfEditor(0);
 
   await pressButton('Add Dill');
-  await pressButtons('Dill, added', 'Save');
+  await pressButtonsWithDelay('Dill, added', 'Save');
 
   expect(await listStoredShelves()).toMatchObject([{ items: ['Dill'] }]);
 });
@@ -59,7 +59,7 @@ it('removes one item on a double tap', async () => {
   const { listStoredShelves } = await renderShelfEditor(2);
 
   await pressButton('Remove Basil');
-  await pressButtons('Remove Mint', 'Save');
+  await pressButtonsWithDelay('Remove Mint', 'Save');
 
   expect(await listStoredShelves()).toMatchObject([{ items: ['Mint'] }]);
 });
@@ -68,7 +68,7 @@ it('includes a typed item on Save', async () => {
   const { listStoredShelves } = await renderShelfEditor(1);
 
   await enterText('Add your own', ' Lovage ');
-  await pressButtons('Save');
+  await pressButtonsWithDelay('Save');
 
   expect(await listStoredShelves()).toMatchObject([
     { items: ['Basil', 'Lovage'] },
@@ -84,7 +84,7 @@ it.each([
     await renderShelfEditor(itemCount);
 
     await enterText('Add your own', itemName);
-    await pressButtons('Add item');
+    await pressButtonsWithDelay('Add item');
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
   },
@@ -94,7 +94,7 @@ it('refuses an empty name', async () => {
   await renderShelfEditor(1);
 
   await enterText('Shelf name', ' ');
-  await pressButtons('Save');
+  await pressButtonsWithDelay('Save');
 
   expect(screen.getByText('A shelf needs a name.')).toBeVisible();
 });
@@ -103,7 +103,7 @@ it('lists a renamed shelf', async () => {
   await renderShelfEditor(1);
 
   await enterText('Shelf name', 'Windowsill');
-  await pressButtons('Save');
+  await pressButtonsWithDelay('Save');
 
   expect(
     screen.getByRole('button', { name: /^Shelf 1, Windowsill/ }),
@@ -116,7 +116,7 @@ it('leaves past runs unchanged when an item is removed', async () => {
   ];
   const { listStoredRuns } = await renderShelfEditor(4, runs);
 
-  await pressButtons('Remove Basil', 'Save');
+  await pressButtonsWithDelay('Remove Basil', 'Save');
 
   expect(await listStoredRuns()).toEqual(runs);
 });
@@ -124,7 +124,7 @@ it('leaves past runs unchanged when an item is removed', async () => {
 it('offers only to add items when no shelf has enough', async () => {
   await renderPantryTrack({ shelves: [buildPantryShelf(1, 3)] });
 
-  await pressButtons(/^Your own kitchen/);
+  await pressButtonsWithDelay(/^Your own kitchen/);
 
   expect(
     screen.getByRole('button', { name: 'Add items to this shelf' }),
@@ -138,7 +138,7 @@ it('starts a run on another shelf that has enough items', async () => {
   const shelf = buildPantryShelf(3);
   const { listStoredRuns } = await renderPantryTrack({ shelves: [shelf] });
 
-  await pressButtons(
+  await pressButtonsWithDelay(
     /^Your own kitchen/,
     'Use another shelf',
     /Warm spices/,

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildSessionRun } from '../../../../test/support/builders/buildSessionRun';
 import { pressByRole } from '../../../../test/support/interactions';
 import {
-  pressButtons,
+  pressButtonsWithDelay,
   recordMiss,
   renderRunner,
   renderTrainTab,
@@ -12,7 +12,7 @@ import {
 async function finishBlindRun() {
   await renderRunner({ hitCount: 3 });
   await recordMiss('Lemon', 'Mint');
-  await pressButtons('Finish');
+  await pressButtonsWithDelay('Finish');
 }
 
 it.each([
@@ -28,7 +28,7 @@ it.each([
 it('opens the session that the run unlocked', async () => {
   await finishBlindRun();
 
-  await pressButtons(/Now unlocked: Back in the mix/, 'Begin');
+  await pressButtonsWithDelay(/Now unlocked: Back in the mix/, 'Begin');
 
   expect(screen.getByText('Round 1 of 6')).toBeVisible();
 });
@@ -36,7 +36,7 @@ it('opens the session that the run unlocked', async () => {
 it('returns to an updated Train tab', async () => {
   await finishBlindRun();
 
-  await pressButtons('Back to Train');
+  await pressButtonsWithDelay('Back to Train');
 
   expect(screen.getByText('1 of 38 sessions done')).toBeVisible();
 });
@@ -44,7 +44,7 @@ it('returns to an updated Train tab', async () => {
 it('shows no score for an attention run', async () => {
   await renderRunner({ sessionDefId: 'foundations-01' });
 
-  await pressButtons('Hit', 'Miss', 'Finish');
+  await pressButtonsWithDelay('Hit', 'Miss', 'Finish');
 
   expect(screen.getByText('No score for this one')).toBeVisible();
 });
@@ -55,7 +55,7 @@ it('opens from Progress for a run without finishedAt', async () => {
   });
 
   await pressByRole('tab', 'Progress');
-  await pressButtons(/Eyes closed/);
+  await pressButtonsWithDelay(/Eyes closed/);
 
   expect(screen.getByText('Foundations · 1 Oct 2027')).toBeVisible();
 });

@@ -7,7 +7,7 @@ import {
   buildSessionRun,
 } from '../../../../test/support/builders/buildSessionRun';
 import {
-  pressButtons,
+  pressButtonsWithDelay,
   renderTrainTab,
 } from '../../../../test/support/trainingActions';
 import disclaimer from '../../../content/disclaimer.json';
@@ -48,7 +48,7 @@ it('starts a run on the recommended shelf', async () => {
     shelves: [buildPantryShelf(3)],
   });
 
-  await pressButtons('Train this shelf', 'Begin');
+  await pressButtonsWithDelay('Train this shelf', 'Begin');
 
   expect((await listStoredRuns())[1]).toMatchObject({
     sessionDefId: 'pantry-03',
@@ -60,7 +60,7 @@ it('starts a run on the recommended shelf', async () => {
 it('opens the recommended card', async () => {
   await renderTrainTab({ runs: [NUTMEG_RUN] });
 
-  await pressButtons('Read: Nutmeg');
+  await pressButtonsWithDelay('Read: Nutmeg');
 
   expect(screen.getByText(getCard('nutmeg').definition)).toBeVisible();
 });
@@ -77,7 +77,7 @@ it('does not recommend a card that an entry uses', async () => {
 it('shows the full disclaimer before the first run', async () => {
   await renderTrainTab({ disclaimerSeen: false });
 
-  await pressButtons('Start this session');
+  await pressButtonsWithDelay('Start this session');
 
   expect(screen.getByText(disclaimer.paragraphs[2])).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Begin' })).toBeNull();
@@ -87,10 +87,10 @@ it('skips the full disclaimer once it is accepted', async () => {
   const { relaunchOnTrainTab } = await renderTrainTab({
     disclaimerSeen: false,
   });
-  await pressButtons('Start this session', 'I understand');
+  await pressButtonsWithDelay('Start this session', 'I understand');
 
   await relaunchOnTrainTab();
-  await pressButtons('Start this session');
+  await pressButtonsWithDelay('Start this session');
 
   expect(screen.getByRole('button', { name: 'Begin' })).toBeVisible();
 });
@@ -98,7 +98,7 @@ it('skips the full disclaimer once it is accepted', async () => {
 it('warns about unsafe items in the setup', async () => {
   await renderTrainTab();
 
-  await pressButtons('Start this session');
+  await pressButtonsWithDelay('Start this session');
 
   expect(screen.getByText(/cleaning products.*chilli.*allergic/)).toBeVisible();
 });
@@ -106,10 +106,10 @@ it('warns about unsafe items in the setup', async () => {
 it('starts the run on Retry after a failed write', async () => {
   const { connection } = await renderTrainTab();
   connection.setFailurePredicate((sql) => sql.includes('sessionRuns'));
-  await pressButtons('Start this session', 'Begin');
+  await pressButtonsWithDelay('Start this session', 'Begin');
 
   connection.setFailurePredicate(null);
-  await pressButtons('Retry');
+  await pressButtonsWithDelay('Retry');
 
   expect(screen.getByText('Round 1 of 2')).toBeVisible();
 });

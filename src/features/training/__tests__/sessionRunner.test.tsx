@@ -7,7 +7,7 @@ import {
   pressElement,
 } from '../../../../test/support/interactions';
 import {
-  pressButtons,
+  pressButtonsWithDelay,
   recordHit,
   recordMiss,
   renderRunner,
@@ -53,7 +53,7 @@ it('stores the neighbouring word chosen in a description round', async () => {
     sessionDefId: 'foundations-04',
   });
 
-  await pressButtons('Toast', 'Hit');
+  await pressButtonsWithDelay('Toast', 'Hit');
 
   const [run] = await listStoredRuns();
   expect(run.rounds).toMatchObject([{ target: 'Coffee', answer: 'Toast' }]);
@@ -122,7 +122,7 @@ describe('a failed write', () => {
   it('records the round on Retry', async () => {
     const { listStoredRuns } = await renderFailedRound();
 
-    await pressButtons('Retry');
+    await pressButtonsWithDelay('Retry');
 
     expect((await listStoredRuns())[0].rounds).toMatchObject([
       { target: 'Mint', hit: true },
@@ -137,7 +137,7 @@ it.each([
 ])('leaves the run %s after pressing %j', async (status, buttonNames) => {
   const { listStoredRuns } = await renderRunner({ hitCount: 1 });
 
-  await pressButtons(...buttonNames);
+  await pressButtonsWithDelay(...buttonNames);
 
   expect(await listStoredRuns()).toMatchObject([
     { status, rounds: [{ hit: true }] },
@@ -160,7 +160,7 @@ describe('an imported run', () => {
       hitCount: 1,
     });
 
-    await pressButtons(
+    await pressButtonsWithDelay(
       'Add items to this shelf',
       'Add Basil',
       'Add Mint',
@@ -174,7 +174,7 @@ describe('an imported run', () => {
   it('finishes when it has more rounds than its definition', async () => {
     await renderRunner({ shelfId: 1, hitCount: 9 });
 
-    await pressButtons('Finish');
+    await pressButtonsWithDelay('Finish');
 
     expect(screen.getByText('9 of 9 named')).toBeVisible();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import {
-  pressButtons,
+  pressButtonsWithDelay,
   recordHit,
   renderRunner,
   skipDoubleTapInterval,
@@ -13,7 +13,7 @@ jest.mock('expo-haptics');
 describe('the round timer', () => {
   async function renderRunningTimer() {
     const app = await renderRunner();
-    await pressButtons('Use a timer');
+    await pressButtonsWithDelay('Use a timer');
     jest.mocked(notificationAsync).mockClear();
     return app;
   }
@@ -57,7 +57,7 @@ describe('the round timer', () => {
 describe('the memory delay', () => {
   async function renderDelay() {
     const app = await renderRunner({ sessionDefId: 'foundations-11' });
-    await pressButtons('I’ve smelled it');
+    await pressButtonsWithDelay('I’ve smelled it');
     return app;
   }
 
@@ -66,7 +66,7 @@ describe('the memory delay', () => {
 
     await relaunchOnTrainTab();
     await advanceClock(45);
-    await pressButtons(/^Resume Hold that smell/);
+    await pressButtonsWithDelay(/^Resume Hold that smell/);
 
     expect(screen.getByText('0:15')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Answer now' })).toBeDisabled();
@@ -76,7 +76,7 @@ describe('the memory delay', () => {
     const { advanceClock, listStoredRuns } = await renderDelay();
 
     await advanceClock(70);
-    await pressButtons('Answer now');
+    await pressButtonsWithDelay('Answer now');
     await recordHit('Cloves');
 
     expect((await listStoredRuns())[0].rounds).toMatchObject([
@@ -92,7 +92,7 @@ describe('the memory delay', () => {
 
     await advanceClock(3600);
     await skipDoubleTapInterval();
-    await pressButtons('Smell again', 'I’ve smelled it');
+    await pressButtonsWithDelay('Smell again', 'I’ve smelled it');
 
     expect(screen.getByText('1:00')).toBeVisible();
   });

@@ -8,8 +8,8 @@ import {
 import { getSessionDefinition } from '../../../domain/training/sessionDefinitions';
 import { findActiveRun } from '../../../domain/training/sessionStates';
 import type { ScreenProps } from '../../../shared';
+import { DoubleTapGuard } from '../../../shared';
 import { useAppStore } from '../../../store/StoreContext';
-import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { RunSummary } from '../components/result/RunSummary';
 import { ActiveRun } from '../components/runner/ActiveRun';
 import { MissingItemsNotice } from '../components/runner/MissingItemsNotice';

@@ -1,11 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import {
   formatMonthlyShares,
@@ -13,12 +9,8 @@ import {
 } from '../../../../domain/bottles/wearFormat';
 import { MONTH_NAMES } from '../../../../domain/calendar/dateFormat';
 import { getItemAt } from '../../../../domain/collections/arrays';
-import { AppText } from '../../../../shared';
-import {
-  ANIMATION_DURATION_MS,
-  COMPACT_MAX_FONT_SCALE,
-  SPACING,
-} from '../../../../theme';
+import { AppText, useAnimatedRatio } from '../../../../shared';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../../../theme';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 52;
@@ -35,17 +27,11 @@ function Bar({
   heightRatio: number;
   color: string;
 }): ReactNode {
-  const animatedRatio = useSharedValue(0);
+  const animatedRatio = useAnimatedRatio(heightRatio);
   const animatedStyle = useAnimatedStyle(() => ({
     height:
       MIN_BAR_HEIGHT + (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * animatedRatio.get(),
   }));
-
-  useEffect(() => {
-    animatedRatio.set(
-      withTiming(heightRatio, { duration: ANIMATION_DURATION_MS }),
-    );
-  }, [animatedRatio, heightRatio]);
 
   return (
     <View style={styles.track}>

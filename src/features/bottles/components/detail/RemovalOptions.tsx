@@ -29,8 +29,10 @@ function formatDeletionWarning({
   wearCount,
   entryCount,
 }: BottleReferenceCounts): string {
-  const warning = `Deleting removes it for good, with ${formatCount(wearCount, 'wear')} and ${formatCount(entryCount, 'diary link')}.`;
-  return entryCount === 0 ? warning : `${warning} The smells you wrote stay.`;
+  const warning = `Deleting removes it for good, with ${formatCount(wearCount, 'wear')}`;
+  return entryCount === 0
+    ? `${warning}.`
+    : `${warning} and ${formatCount(entryCount, 'diary link')}. The smells you wrote stay.`;
 }
 
 export function RemovalOptions({

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { bottleSchema, type Bottle } from '../../../../domain/bottles/bottle';
-import { validateRecord } from '../../../../domain/validation/validateRecord';
-import { EditorScreen } from '../../../../shared';
+import { EditorScreen, useRecordValidation } from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
 import { IdentityFields } from './IdentityFields';
 import { PurchaseFields } from './PurchaseFields';
@@ -21,9 +20,10 @@ export function BottleEditor({
 }: BottleEditorProps): ReactNode {
   const saveBottle = useAppStore((state) => state.saveBottle);
   const [draft, setDraft] = useState(initialBottle);
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
-  const { record, fieldErrors } = validateRecord(bottleSchema, draft);
-  const visibleErrors = areErrorsVisible ? fieldErrors : {};
+  const { record, fieldErrors, showErrors } = useRecordValidation(
+    bottleSchema,
+    draft,
+  );
   // JSON encodes NaN, an unparsable price, as null, a blank one.
   const isDirty =
     JSON.stringify(draft) !== JSON.stringify(initialBottle) ||
@@ -38,7 +38,7 @@ export function BottleEditor({
       title={`${isNew ? 'New' : 'Edit'} ${draft.type}`}
       record={record}
       isDirty={isDirty}
-      onInvalid={() => setAreErrorsVisible(true)}
+      onInvalid={showErrors}
       onSave={(bottle) =>
         saveBottle({ ...bottle, house: bottle.house || null })
       }
@@ -46,12 +46,12 @@ export function BottleEditor({
     >
       <IdentityFields
         draft={draft}
-        fieldErrors={visibleErrors}
+        fieldErrors={fieldErrors}
         onChange={updateDraft}
       />
       <PurchaseFields
         draft={draft}
-        fieldErrors={visibleErrors}
+        fieldErrors={fieldErrors}
         isNew={isNew}
         onChange={updateDraft}
       />

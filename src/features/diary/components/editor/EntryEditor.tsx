@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
 import { formatShortDate } from '../../../../domain/calendar/dateFormat';
 import { getLocalDate } from '../../../../domain/calendar/timestamp';
@@ -7,7 +7,6 @@ import {
   toEntryInput,
   type EntryDraft,
 } from '../../../../domain/diary/entryDraft';
-import { validateRecord } from '../../../../domain/validation/validateRecord';
 import {
   getCurrentDate,
   getCurrentTimestamp,
@@ -16,6 +15,7 @@ import {
   EditorScreen,
   FieldError,
   useAppNavigation,
+  useRecordValidation,
   type DeleteOptions,
 } from '../../../../shared';
 import { useAppStore, useDependencies } from '../../../../store/StoreContext';
@@ -47,8 +47,7 @@ export function EntryEditor({
   const { clock } = useDependencies();
   const saveEntry = useAppStore((state) => state.saveEntry);
   const showSnackbar = useAppStore((state) => state.showSnackbar);
-  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
-  const { record, fieldErrors } = validateRecord(
+  const { record, fieldErrors, showErrors } = useRecordValidation(
     entrySchema,
     toEntryInput(draft),
   );
@@ -92,7 +91,7 @@ export function EntryEditor({
       title={title}
       record={record}
       isDirty={isDirty}
-      onInvalid={() => setAreErrorsVisible(true)}
+      onInvalid={showErrors}
       onSave={handleSave}
       onSaved={handleSaved}
       onDiscard={onDiscard}
@@ -104,7 +103,7 @@ export function EntryEditor({
       )}
       <EntryFields
         draft={draft}
-        fieldErrors={areErrorsVisible ? fieldErrors : {}}
+        fieldErrors={fieldErrors}
         opensDatePicker={opensDatePicker}
         onChange={handleChange}
       />

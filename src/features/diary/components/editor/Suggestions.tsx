@@ -22,6 +22,7 @@ export function Suggestions({
   excludedValues,
   onSelect,
 }: SuggestionsProps): ReactNode {
+  // The field works without suggestions, so a failed read shows none.
   const values = useQuery('entries', listValues).data ?? [];
   const suggestions = filterByQuery(values, query)
     .filter((value) => !excludedValues.includes(value))

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDraftTitle } from '../../../../domain/diary/entryDraft';
 import {
   IconTile,
   ListRow,
@@ -24,7 +25,7 @@ export function DraftCard(): ReactNode {
       <RowGroup>
         <ListRow
           title="Finish your draft"
-          subtitle={draft.subject.trim() || 'A smell without a name yet'}
+          subtitle={formatDraftTitle(draft)}
           subtitleLineCount={1}
           leading={<IconTile icon="pencil-outline" />}
           onPress={() => navigation.navigate('EntryCreate')}

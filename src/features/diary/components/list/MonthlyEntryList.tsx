@@ -50,7 +50,7 @@ export function MonthlyEntryList({
     ...entriesByMonth.keys(),
   ]).data;
 
-  function toHeadingRow(yearMonth: string): EntryListRow {
+  function buildHeadingRow(yearMonth: string): EntryListRow {
     const entryCount = entryCounts?.get(yearMonth);
     return {
       type: 'heading',
@@ -60,7 +60,7 @@ export function MonthlyEntryList({
     };
   }
 
-  function toEntryRow(entry: Entry): EntryListRow {
+  function buildCardRow(entry: Entry): EntryListRow {
     const dateLabel = formatRelativeDate(
       getLocalDate(entry.occurredAt),
       today,
@@ -74,8 +74,8 @@ export function MonthlyEntryList({
       ref={listRef}
       testID="entry-list"
       rows={[...entriesByMonth].flatMap(([yearMonth, monthEntries]) => [
-        toHeadingRow(yearMonth),
-        ...monthEntries.map(toEntryRow),
+        buildHeadingRow(yearMonth),
+        ...monthEntries.map(buildCardRow),
       ])}
       onEndReached={onEndReached}
       ListHeaderComponent={

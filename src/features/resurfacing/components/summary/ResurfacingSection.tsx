@@ -25,7 +25,18 @@ export function ResurfacingSection({
     return <ResurfacingCarousel key={today} page={summary.page} />;
   }
   if (summary.next === null) {
-    return null;
+    return (
+      <View style={styles.section}>
+        <RowGroup>
+          <ListRow
+            title="Nothing is set to return"
+            subtitle="Open a smell to let it come back."
+            leading={<IconTile icon="history" />}
+            onPress={() => navigation.navigate('YearOverview')}
+          />
+        </RowGroup>
+      </View>
+    );
   }
   return (
     <View style={styles.section}>

@@ -26,8 +26,8 @@ export function RestoreActions({
         <ErrorBanner message="The export did not finish, so nothing will be replaced. If the phone is nearly full, free some space and export again." />
       ) : (
         <AppText variant="caption" color="onSurfaceVariant" isCentered>
-          Restoring replaces everything in Redolent on this phone, and cannot be
-          undone.
+          Restoring replaces everything in Redolent on this phone, drafts
+          included, and cannot be undone.
         </AppText>
       )}
       <AppButton

@@ -2,10 +2,14 @@ import type { ReactNode } from 'react';
 
 import { getRecordCounts } from '../../../../db/queries/recordCounts';
 import type { Backup } from '../../../../domain/backup/backup';
-import { ErrorBanner, QueryBoundary, useQuery } from '../../../../shared';
+import {
+  ErrorBanner,
+  QueryBoundary,
+  ScrollContent,
+  useQuery,
+} from '../../../../shared';
 import { useAppStore } from '../../../../store/StoreContext';
 import { useDataReplacement } from '../../hooks/useDataReplacement';
-import { ScrollContent } from '../ScrollContent';
 import { TaskProgress } from '../TaskProgress';
 import { BackupSummary } from './BackupSummary';
 import { CountComparison } from './CountComparison';
@@ -21,6 +25,7 @@ export function RestorePreview({
   backup,
 }: RestorePreviewProps): ReactNode {
   const countsQuery = useQuery('entries', getRecordCounts);
+  const hasDraft = useAppStore((state) => state.entryDraft !== null);
   const restoreBackup = useAppStore((state) => state.restoreBackup);
   const restoreAction = useDataReplacement(
     () => restoreBackup(backup),
@@ -50,9 +55,10 @@ export function RestorePreview({
           />
           <CountComparison currentCounts={currentCounts} data={backup.data} />
           <RestoreActions
-            hasCurrentData={Object.values(currentCounts).some(
-              (count) => count > 0,
-            )}
+            hasCurrentData={
+              hasDraft ||
+              Object.values(currentCounts).some((count) => count > 0)
+            }
             onRestore={restoreAction.run}
           />
         </ScrollContent>

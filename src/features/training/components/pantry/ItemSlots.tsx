@@ -8,6 +8,7 @@ import {
   AppIcon,
   AppPressable,
   AppText,
+  DoubleTapGuard,
   getItemAccent,
 } from '../../../../shared';
 import {
@@ -16,7 +17,6 @@ import {
   RADIUS,
   SPACING,
 } from '../../../../theme';
-import { DoubleTapGuard } from '../DoubleTapGuard';
 import { TileGrid } from '../TileGrid';
 
 interface ItemSlotsProps {

@@ -6,7 +6,10 @@ import { getLocalDate } from '../../../../domain/calendar/timestamp';
 import { joinParts } from '../../../../domain/text/textFormat';
 import { getPantryShelf } from '../../../../domain/training/pantryShelf';
 import { getSessionDefinition } from '../../../../domain/training/sessionDefinitions';
-import type { SessionRun } from '../../../../domain/training/sessionRun';
+import {
+  getRunEndTimestamp,
+  type SessionRun,
+} from '../../../../domain/training/sessionRun';
 import { TRACK_LABELS } from '../../../../domain/training/trainingFormat';
 import {
   AppButton,
@@ -32,7 +35,7 @@ export function RunSummary({ run }: { run: SessionRun }): ReactNode {
     run.shelfId === null
       ? TRACK_LABELS[track]
       : getPantryShelf(storedShelves, run.shelfId).name,
-    formatShortDate(getLocalDate(run.finishedAt ?? run.startedAt)),
+    formatShortDate(getLocalDate(getRunEndTimestamp(run))),
   ]);
 
   return (

@@ -11,6 +11,7 @@ import type { SessionRun } from '../../../../domain/training/sessionRun';
 import {
   AppIconButton,
   AppText,
+  DoubleTapGuard,
   ErrorBanner,
   Screen,
   StackHeader,
@@ -21,7 +22,6 @@ import {
   SPACING,
 } from '../../../../theme';
 import { useRunner } from '../../hooks/useRunner';
-import { DoubleTapGuard } from '../DoubleTapGuard';
 import { RoundSegments } from '../RoundSegments';
 import { CurrentStep } from './CurrentStep';
 import { DiscardRunButton } from './DiscardRunButton';

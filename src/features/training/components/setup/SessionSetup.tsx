@@ -17,6 +17,7 @@ import { getCurrentTimestamp } from '../../../../services/clock';
 import {
   AppButton,
   AppText,
+  DoubleTapGuard,
   ErrorBanner,
   Screen,
   StackHeader,
@@ -27,7 +28,6 @@ import {
 import { useAppStore, useDependencies } from '../../../../store/StoreContext';
 import { SCREEN_MARGIN, SPACING } from '../../../../theme';
 import { ActionFooter } from '../ActionFooter';
-import { DoubleTapGuard } from '../DoubleTapGuard';
 import { StepButton } from '../runner/StepButton';
 import { JarList } from './JarList';
 import { SetupInstructions } from './SetupInstructions';

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export const DOUBLE_TAP_INTERVAL_MS = 400;
+import { useIsWithinDoubleTapInterval } from './useIsWithinDoubleTapInterval';
 
 interface DoubleTapGuardProps {
   /** Changes whenever children put a different control in the same position. */
@@ -11,30 +11,18 @@ interface DoubleTapGuardProps {
   children: ReactNode;
 }
 
-/** Ignores touches for DOUBLE_TAP_INTERVAL_MS after mounting and after layoutKey changes. */
+/** Makes children ignore the second tap of a double tap. */
 export function DoubleTapGuard({
   layoutKey,
   isInline = false,
   children,
 }: DoubleTapGuardProps): ReactNode {
-  const [enabledKey, setEnabledKey] = useState<string | number | null>(null);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setEnabledKey(layoutKey),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [layoutKey]);
-
+  const isDisabled = useIsWithinDoubleTapInterval(layoutKey);
   return (
     // Without collapsable, each change of pointerEvents would reparent the native children.
     <View
       collapsable={false}
-      style={[
-        !isInline && styles.fill,
-        enabledKey !== layoutKey && styles.disabled,
-      ]}
+      style={[!isInline && styles.fill, isDisabled && styles.disabled]}
     >
       {children}
     </View>
@@ -43,5 +31,5 @@ export function DoubleTapGuard({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  disabled: { pointerEvents: 'box-only' },
+  disabled: { pointerEvents: 'none' },
 });

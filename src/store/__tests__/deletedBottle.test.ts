@@ -1,12 +1,12 @@
-import { createFakeClock } from '../../../../dev/fakes/createFakeClock';
-import { createFakeFileService } from '../../../../dev/fakes/createFakeFileService';
-import { buildBottle } from '../../../../test/support/builders/buildBottle';
-import { buildEntry } from '../../../../test/support/builders/buildEntry';
-import { openTestDatabase } from '../../../../test/support/sqliteConnection';
-import { findEntry } from '../../../db/repositories/entryRepository';
-import { findSingleton } from '../../../db/repositories/singletonRepository';
-import { createEmptyDraft } from '../../../domain/diary/entryDraft';
-import { createAppStore } from '../../../store/createAppStore';
+import { createFakeClock } from '../../../dev/fakes/createFakeClock';
+import { createFakeFileService } from '../../../dev/fakes/createFakeFileService';
+import { buildBottle } from '../../../test/support/builders/buildBottle';
+import { buildEntry } from '../../../test/support/builders/buildEntry';
+import { openTestDatabase } from '../../../test/support/sqliteConnection';
+import { findEntry } from '../../db/repositories/entryRepository';
+import { findSingleton } from '../../db/repositories/singletonRepository';
+import { createEmptyDraft } from '../../domain/diary/entryDraft';
+import { createAppStore } from '../createAppStore';
 
 const NOW = '2027-10-14T10:00:00+01:00';
 
