@@ -40,4 +40,6 @@ export const browseBottles: Scenario = async ({ app, captureState }) => {
   await captureState('detail-wears');
   await app.pressButton('See every wear');
   await captureState('wear-list');
+  await app.pressButton(/14 October 2027/);
+  await captureState('wear-sheet');
 };

@@ -35,12 +35,20 @@ export const writeFirstEntry: Scenario = async ({
   await page.reload();
   await app.getButton(/Finish your draft/).waitFor();
   await captureState('draft');
-  await app.pressButtons(/Finish your draft/, 'Save');
+  await app.openTab('Lexicon');
+  await app.pressButtons(/^Citrus/, 'Bergamot', 'Write with this note');
+  await captureState('draft-conflict');
+  await app.pressButtons('Finish that one first', 'Save');
   await captureState('first-year');
   await app.pressButtons(/Your first smell/, 'This week');
   await captureState('overview-first-year');
   await app.pressButton('Next week');
   await captureState('overview-empty-week');
+  await app.pressButtons('Back', /^Last tomato vines/);
+  await page.getByRole('switch').click();
+  await captureState('detail-resurfacing-disabled');
+  await app.pressButton('Back');
+  await captureState('list-resurfacing-disabled');
 };
 
 export const browseDiary: Scenario = async ({ app, page, captureState }) => {

@@ -56,6 +56,14 @@ export const runScoredSessions: Scenario = async ({
   await page.getByRole('tab', { name: /^Pantry/ }).click();
   await app.pressButton(/^Your shelves/);
   await captureState('pantry-list');
+  await app.pressButtons(
+    /Seeds and leaves/,
+    'Remove Oregano',
+    'Save',
+    /What’s for dinner/,
+    'Use another shelf',
+  );
+  await captureState('shelf-picker');
 };
 
 export const browseProgress: Scenario = async ({ app, captureState }) => {
