@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     marginVertical: SPACING.xs,
     paddingTop: SPACING.xs,
   },
-  // Aligned with the text, which keeps both buttons clear of the FAB.
-  actions: { paddingLeft: 56 },
+  // Below the text, which keeps both buttons clear of the FAB.
+  actions: { columnGap: 0, paddingLeft: 50 },
 });
