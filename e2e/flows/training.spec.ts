@@ -26,7 +26,7 @@ test('records one round on a double tap', async ({ app }) => {
   await app.pressButton(/^Near and far/);
   await app.pressButton('Begin');
 
-  await app.getButton('Hit').dblclick({ delay: 100 });
+  await app.doubleTapButton('Hit');
   await app.pressButton('Close');
 
   await expect(

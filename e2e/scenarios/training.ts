@@ -60,6 +60,7 @@ export const runScoredSessions: Scenario = async ({
     /Seeds and leaves/,
     'Remove Oregano',
     'Save',
+    'Back',
     /What’s for dinner/,
     'Use another shelf',
   );

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+const CLOCK_PAUSE_MARGIN_MS = 30_000;
+const FRAME_DURATION_MS = 16;
+const DOUBLE_TAP_FRAME_COUNT = 20;
+
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
 export function createAppDriver(page: Page) {
@@ -9,6 +13,11 @@ export function createAppDriver(page: Page) {
     getButton(name).first().click();
   const waitForEntryList = () =>
     page.getByRole('button', { name: 'Write a smell' }).waitFor();
+
+  async function tapAtPointer() {
+    await page.mouse.down();
+    await page.mouse.up();
+  }
 
   async function loadSampleData() {
     await page.evaluate(() => window.preview.loadSampleData());
@@ -64,6 +73,22 @@ export function createAppDriver(page: Page) {
         { seed: 'e2e', ...options },
       );
       await waitForEntryList();
+    },
+
+    /** Pauses the page's clock, so that the interval between the taps does not depend on machine load. */
+    async doubleTapButton(name: string | RegExp) {
+      await getButton(name).hover();
+      await page.clock.pauseAt(Date.now() + CLOCK_PAUSE_MARGIN_MS);
+      await tapAtPointer();
+      for (
+        let frameIndex = 0;
+        frameIndex < DOUBLE_TAP_FRAME_COUNT;
+        frameIndex += 1
+      ) {
+        await page.clock.runFor(FRAME_DURATION_MS);
+      }
+      await tapAtPointer();
+      await page.clock.resume();
     },
 
     /** file is a path, or a name, mimeType and buffer. */
