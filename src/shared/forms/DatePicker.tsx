@@ -58,7 +58,7 @@ export function DatePicker({
       saveLabel="Done"
       startWeekOnMonday
       // The picker's text input confirms the previous date when the typed one is invalid.
-      inputEnabled={false}
+      allowEditing={false}
       date={toPickerDate(date)}
       startYear={MIN_YEAR}
       endYear={Math.max(getYear(date), getYear(maxDate))}

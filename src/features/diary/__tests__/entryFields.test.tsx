@@ -154,3 +154,9 @@ it('does not accept a date after today', async () => {
 
   expect(screen.getByRole('button', { name: 'Date: Today' })).toBeOnTheScreen();
 });
+
+it('has no text input mode in the date picker', async () => {
+  await pressButton('Date: Today');
+
+  expect(screen.queryByLabelText('Type in date')).toBeNull();
+});
